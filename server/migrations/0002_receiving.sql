@@ -56,8 +56,6 @@ create table scans (
   scanned_at timestamptz,
   received_at timestamptz not null,
   version integer,
-  -- The phone's number for the last undo that was refused, so that a repeat is refused too.
-  refused_undo integer,
   -- Arrived while the booking was closed or withdrawn: part of the reconciled tally only.
   late boolean not null default false,
   -- counted: stands for its carton. duplicate: another scan does, and this one may take its place.
@@ -68,6 +66,8 @@ create table scans (
   source text,
   result text,
   other_booking_ref text,
+  -- The ids of undos that were refused, so that a repeat of one is refused too.
+  refused_undos uuid[],
   primary key (id, user_id)
 );
 

@@ -1,0 +1,72 @@
+import { subHours } from "date-fns/subHours";
+import { Refusal } from "../refusal.js";
+
+export const BOOKING = `b.id, b.reference, b.order_number as "orderNumber", b.etd, b.reviewed,
+  b.company_id as "companyId", b.status, b.opening, b.version, b.updated_at as "updatedAt",
+  b.epoch, b.list_version as "listVersion", b.scan_version as "scanVersion",
+  b.expected_count as "expectedCount", b.scanned_count as "scannedCount"`;
+
+export const EXPECTED_CODES = `(select coalesce(json_agg(code order by position), '[]')
+  from expected_cartons where booking_id = b.id and not removed)`;
+
+/** The dock's queue: open bookings, and closed ones for a day. Takes `atDockValues` as $1 and $2. */
+export const AT_DOCK = `b.company_id = $1 and coalesce(b.ended_at, 'infinity') > $2
+  and b.status <> 'withdrawn'`;
+
+export const atDockValues = (clock, companyId) => [companyId, subHours(clock.now(), 24)];
+
+export const bookingNotFound = () =>
+  new Refusal(404, "booking_not_found", "There is no such booking.");
+
+/** Locks a company's bookings, always in the same order so that two writers can't deadlock. */
+async function lockWhere(db, name, condition, values) {
+  const { rows } = await db.query({
+    name: `lock bookings by ${name}`,
+    text: `select ${BOOKING} from bookings b where ${condition} order by b.id for no key update`,
+    values,
+  });
+  return rows;
+}
+
+export async function lockBookings(db, companyId, ids) {
+  const rows = await lockWhere(db, "id", "id = any($1)", [[...new Set(ids)]]);
+  return new Map(rows.filter((row) => row.companyId === companyId).map((row) => [row.id, row]));
+}
+
+export async function lockBooking(db, companyId, id) {
+  const [booking] = (await lockBookings(db, companyId, [id])).values();
+  if (!booking) throw bookingNotFound();
+  return booking;
+}
+
+export async function lockReferences(db, companyId, references) {
+  const condition = "company_id = $1 and reference = any($2)";
+  const rows = await lockWhere(db, "reference", condition, [companyId, references]);
+  return new Map(rows.map((row) => [row.reference, row]));
+}
+
+const STORED = [
+  ["orderNumber", "order_number", "text"],
+  ["etd", "etd", "date"],
+  ["reviewed", "reviewed", "boolean"],
+  ["status", "status", "text"],
+  ["opening", "opening", "integer"],
+  ["listVersion", "list_version", "integer"],
+  ["scanVersion", "scan_version", "integer"],
+  ["expectedCount", "expected_count", "integer"],
+  ["scannedCount", "scanned_count", "integer"],
+];
+
+const STORE = `update bookings b
+  set ${STORED.map(([field, column]) => `${column} = n."${field}"`)},
+    version = b.version + 1, updated_at = $2,
+    ended_at = case when n.status <> 'open' then coalesce(b.ended_at, $2) end
+  from json_to_recordset($1) n(id uuid, ${STORED.map(([field, , type]) => `"${field}" ${type}`)})
+  where b.id = n.id and b.id = any($3)`;
+
+/** Writes back locked bookings that were changed in memory, each with a new version. */
+export async function storeBookings(db, bookings, now) {
+  if (bookings.length === 0) return;
+  const values = [JSON.stringify(bookings), now, bookings.map(({ id }) => id)];
+  await db.query({ name: "store bookings", text: STORE, values });
+}
