@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import compress from "@fastify/compress";
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 import { authRoutes, signOutRoute } from "./accounts/authRoutes.js";
 import { createLimits } from "./accounts/limits.js";
 import { pageRoutes } from "./accounts/pageRoutes.js";
@@ -34,7 +34,7 @@ function logAnswer(request, reply, done) {
 export async function buildServer({ pool, mailer, clock, settings, logger = false }) {
   const app = Fastify({
     logger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: ({ headers }) =>
       /^[\w-]{8,64}$/.test(headers["x-request-id"] ?? "") ? headers["x-request-id"] : randomUUID(),
     trustProxy: "loopback, linklocal, uniquelocal",

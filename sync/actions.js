@@ -38,7 +38,9 @@ export function createActions(parts, currentBooking, tally) {
 
   async function count({ code, rawValue, source }) {
     if (obstacle()) return { ...obstacle(), code };
-    if (tally.holders.has(code)) return { kind: "duplicate", code, id: tally.holders.get(code) };
+    const holder = tally.holders.get(code);
+    if (holder)
+      return { kind: "duplicate", id: holder, code, scannedBy: tally.colleagueOf(holder) };
     const isExpected = expected().has(code);
     const label = classify(isExpected, !isExpected && bookingsListing(parts, code)[0]?.reference);
     const id = newId();

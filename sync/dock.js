@@ -2,7 +2,7 @@ import { CallFailed } from "./backend.js";
 import { createDownload } from "./download.js";
 import { createLookHandler } from "./looks.js";
 import { bookingsOfRead, queueRows, searchRows } from "./queueRows.js";
-import { openReceiving } from "./receiving.js";
+import { createReceiving } from "./receiving.js";
 import { createRetrier } from "./retrier.js";
 import { createCrewLogs } from "./storage/crewLogs.js";
 import { openDocuments } from "./storage/documents.js";
@@ -167,7 +167,7 @@ export async function openDock({ user, storage, backend: session, newId, clock, 
     rows,
     sync,
     loadLists: lists.loadAll,
-    open: (bookingId) => openReceiving(parts, bookingId, downloads.now),
+    receiving: (bookingId) => createReceiving(parts, bookingId, downloads.now),
     search: (shown, text) => searchRows(parts, shown, text),
     bookingsOfRead: (read) => lists.loadAll().then(() => bookingsOfRead(parts, read)),
     hasUnsettled: () => [...records.ledgers.values()].some(isUnsettled),

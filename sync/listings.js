@@ -3,7 +3,6 @@ import { bookingsListing, endingTest, rowOf } from "./queueRows.js";
 import { isUndone, openRejection } from "./recordRules.js";
 
 const RECENT_SCANS = 20;
-const MOST_SUGGESTIONS = 20;
 const ACTIVE_MS = 10 * 60000;
 
 /** The lists that the screens show of one booking. Each is worked out when it is asked for. */
@@ -23,20 +22,15 @@ export function createListings(parts, currentBooking, tally, canUndo) {
 
   /** A scan as a row shows it. `scannedBy` is null for the receiver's own. */
   function describe(id) {
-    const { code, scannedAt, userId, scannedBy, syncState = "synced", refusal } = tally.scanOf(id);
+    const { code, scannedAt, syncState = "synced", refusal } = tally.scanOf(id);
     const standing = tally.standingOf(id);
-    const lostToColleague = Boolean(refusal) && standing?.state === "duplicate";
     const countsNow = standing?.state === "counted" && !standing.late;
     return {
       id,
       code,
       scannedAt,
       ...labelOf(code, standing),
-      scannedBy: lostToColleague
-        ? ledger.scans.get(id).standing?.countedBy
-        : userId === user.id
-          ? null
-          : scannedBy,
+      scannedBy: tally.colleagueOf(id),
       pending: syncState === "pending",
       refusal: (!countsNow && refusal) || null,
       canUndo: canUndo(id),
@@ -81,6 +75,14 @@ export function createListings(parts, currentBooking, tally, canUndo) {
       });
   }
 
+  function mainRejectionReason() {
+    const onlyDuplicates = ledger.rejected.size === ledger.duplicates.size;
+    for (const record of ledger.rejected) {
+      if (onlyDuplicates || !ledger.duplicates.has(record)) return openRejection(record).reason;
+    }
+    return null;
+  }
+
   /** Colleagues who scanned in the last minutes before the crew was last heard from. */
   function activeColleagues() {
     const since = new Date((queue.refreshedAt() ?? 0) - ACTIVE_MS).toISOString();
@@ -93,7 +95,7 @@ export function createListings(parts, currentBooking, tally, canUndo) {
 
   function shortCartonsEnding(typed) {
     const endsSo = endingTest(typed);
-    return endsSo ? expectedCodes("short").filter(endsSo).slice(0, MOST_SUGGESTIONS) : [];
+    return endsSo ? expectedCodes("short").filter(endsSo) : [];
   }
 
   /** The open booking that an over belongs to, if there is one. */
@@ -108,6 +110,7 @@ export function createListings(parts, currentBooking, tally, canUndo) {
     recentScans,
     expectedCodes,
     rejections,
+    mainRejectionReason,
     activeColleagues,
     shortCartonsEnding,
     homeOf,

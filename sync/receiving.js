@@ -3,13 +3,13 @@ import { createListings } from "./listings.js";
 import { rowOf } from "./queueRows.js";
 import { createView, keepIfSame } from "./view.js";
 
-/** One booking, held open for a screen until `release` is called. */
-export function openReceiving(parts, bookingId, refresh) {
+/** One booking, as a screen sees it and acts on it. */
+export function createReceiving(parts, bookingId, refresh) {
   const { queue, lists, tallies, views, inTurn, bookingOf } = parts;
-  const unwatch = tallies.watch(bookingId);
   let known = bookingOf(bookingId);
   let loaded = null;
   let failed = false;
+  let checking = true;
 
   function currentBooking() {
     known = queue.bookings.get(bookingId) ?? { ...known, status: "gone" };
@@ -30,16 +30,18 @@ export function openReceiving(parts, bookingId, refresh) {
       booking: keepIfSame(previous?.booking, rowOf(parts, booking)),
       counts: loaded && keepIfSame(previous?.counts, loaded.tally.counts()),
       crewAsOf: knowsCrew ? queue.refreshedAt() : null,
+      checking,
+      expected: lists.codesOf(booking),
       listings: loaded?.listings,
     };
   });
-  views.add(state);
 
   async function load() {
     try {
       const tally = await tallies.load(bookingId);
+      if (isLoaded()) return loaded;
       const actions = createActions(parts, currentBooking, tally);
-      loaded ??= {
+      loaded = {
         tally,
         actions,
         listings: createListings(parts, currentBooking, tally, actions.canUndo),
@@ -51,9 +53,15 @@ export function openReceiving(parts, bookingId, refresh) {
     }
   }
 
-  const act = (work) => inTurn(async () => work(loaded ?? (await load())));
+  const isLoaded = () => loaded && loaded.tally === tallies.get(bookingId);
+  const act = (work) => inTurn(async () => work(isLoaded() ? loaded : await load()));
   const scan = (work) => act(work).catch(() => ({ kind: "notSaved" }));
-  const retry = () => Promise.all([inTurn(load).catch(() => {}), refresh()]);
+
+  async function retry() {
+    await Promise.all([inTurn(load).catch(() => {}), refresh()]);
+    checking = false;
+    state.invalidate();
+  }
 
   /** Counts an over on its own booking first, so that a crash half way can't lose the carton. */
   async function move({ tally, actions, listings }, id) {
@@ -67,12 +75,9 @@ export function openReceiving(parts, bookingId, refresh) {
     return { kind: "moved", code, otherBookingRef: home.reference, counted: result };
   }
 
-  retry();
-
   return {
     state,
     retry,
-    refresh,
     /** The one way in for the camera, a gun and the keypad. Resolves once the scan is saved. */
     read: (rawValue, source) => scan(({ actions }) => actions.read(rawValue, source)),
     countAsOver: (doubtful) => scan(({ actions }) => actions.count(doubtful)),
@@ -80,9 +85,17 @@ export function openReceiving(parts, bookingId, refresh) {
     undo: (id) => act(({ actions }) => actions.undo(id)),
     close: (note) => act(({ actions }) => actions.close(note)),
     acknowledge: (ids) => act(({ actions }) => actions.acknowledge(ids)),
-    release() {
-      // Actions that are still in line need the tally.
-      if (views.delete(state)) inTurn(unwatch);
+
+    /** Loads the booking and keeps it up to date, until the function that it gives is called. */
+    hold() {
+      const unwatch = tallies.watch(bookingId);
+      views.add(state);
+      retry();
+      return () => {
+        views.delete(state);
+        // Actions that are still in line need the tally.
+        inTurn(unwatch);
+      };
     },
   };
 }

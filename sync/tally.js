@@ -54,6 +54,13 @@ export function createTally(userId, ledger) {
     if (reconsider(code) === STANDS_IN) provisional.add(code);
   }
 
+  /** The colleague whose scan a carton is counted by, or null if it is the receiver's own. */
+  function colleagueOf(id) {
+    const own = ledger.scans.get(id);
+    if (own) return (standingOf(id)?.state === "duplicate" && own.standing?.countedBy) || null;
+    return crew.get(id).userId === userId ? null : crew.get(id).scannedBy;
+  }
+
   const updateAll = () => idsByCode.forEach(([id], code) => update({ id, code }));
 
   return {
@@ -62,6 +69,7 @@ export function createTally(userId, ledger) {
     standingOf,
     update,
     scanOf: (id) => ledger.scans.get(id) ?? crew.get(id),
+    colleagueOf,
     crewScans: () => crew.values(),
     crewVersion: () => crewVersion,
     counts: () => countsOf(expected.size, holders.size - overs.size, overs.size),

@@ -59,6 +59,16 @@ function gather(rows, problems) {
   return [...groups.values()];
 }
 
+function dateProblem(text, [date, rival], order) {
+  if (date && rival) {
+    return `is ambiguous, ${date} or ${rival}: say which with --dates day-first or --dates month-first`;
+  }
+  if (date || rival) return "can't be settled: the file mixes day-first and month-first dates";
+  if (/^\d{5}([.,]\d+)?$/.test(text))
+    return "is a spreadsheet's day number: format this column as dates";
+  return `is not a ${order ? `${order} ` : ""}date: write it as YYYY-MM-DD`;
+}
+
 function createDateReader(groups, { dates, today }, problems) {
   const texts = new Set(groups.flatMap(({ fields }) => [...fields.etd.keys()]));
   const readings = new Map([...texts].map((text) => [text, readingsOfDate(text, today)]));
@@ -68,16 +78,7 @@ function createDateReader(groups, { dates, today }, problems) {
     const meanings = (order ? [order] : DATE_ORDERS).map((each) => readings.get(text)[each]);
     const [date, rival] = new Set(meanings);
     if (date && rival === undefined) return date;
-    const flags = "say which with --dates day-first or --dates month-first";
-    if (date && rival)
-      problems.add(place, `etd ${quote(text)} is ambiguous, ${date} or ${rival}: ${flags}`);
-    else if (date || rival)
-      problems.add(place, `etd ${quote(text)}: the file mixes day-first and month-first dates`);
-    else
-      problems.add(
-        place,
-        `etd ${quote(text)} is not a ${dates ? `${dates} ` : ""}date: write it as YYYY-MM-DD`,
-      );
+    problems.add(place, `etd ${quote(text)} ${dateProblem(text, [date, rival], dates)}`);
     return null;
   };
 }

@@ -1,0 +1,15 @@
+import { signal } from "../utils/feedback.js";
+import { useLatest } from "./useLatest.js";
+import { useServices } from "./useServices.js";
+import { useView } from "./useView.js";
+
+export function usePreferences() {
+  const { preferences } = useServices();
+  return [useView(preferences.view), preferences.change];
+}
+
+/** Gives a result's vibration, and its tone unless sound is off. */
+export function useSignal() {
+  const [{ sound }] = usePreferences();
+  return useLatest((name) => signal(name, { sound }));
+}

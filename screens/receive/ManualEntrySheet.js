@@ -1,0 +1,100 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { useState } from "react";
+import { Platform, StyleSheet, TextInput } from "react-native";
+import ButtonPair from "../../components/ButtonPair.js";
+import Field from "../../components/Field.js";
+import PillButton from "../../components/PillButton.js";
+import RoundButton from "../../components/RoundButton.js";
+import Sheet from "../../components/Sheet.js";
+import Text from "../../components/Text.js";
+import { useSharedField } from "../../hooks/useGun.js";
+import { useSignal } from "../../hooks/usePreferences.js";
+import { colors } from "../../theme/index.js";
+import Suggestions from "./Suggestions.js";
+
+// The sheet's own input lifts it above the keyboard, and throws in a browser.
+const Input = Platform.OS === "web" ? TextInput : BottomSheetTextInput;
+
+const errorOf = ({ kind, reason, hint }) =>
+  kind === "invalid"
+    ? `Invalid: ${reason.toLowerCase()}`
+    : [reason, hint].filter(Boolean).join(". ");
+
+export default function ManualEntrySheet({ receiving, listings, actions, onClose }) {
+  const field = useSharedField();
+  const signal = useSignal();
+  const [letters, setLetters] = useState(false);
+  const [refused, setRefused] = useState(null);
+
+  async function submit(text) {
+    const result = await receiving.read(text, "manual");
+    if (result.kind === "invalid" || result.kind === "doubtful") {
+      // The sheet stays, so that one wrong digit doesn't mean typing all 18 again.
+      setRefused(result);
+      signal("invalid");
+    } else {
+      actions.present(result);
+      onClose();
+    }
+  }
+
+  function submitKey({ nativeEvent: { text } }) {
+    const burst = field.findBurst(text);
+    if (!burst || !(burst.rest || burst.read.startsWith("]"))) return submit(text);
+    onClose();
+    return actions.fromGun(burst.read);
+  }
+
+  return (
+    <Sheet title="Type code" onClose={onClose}>
+      <Text color={colors.secondary}>
+        The digits under the barcode, with or without (00). For a torn label, the last four or more.
+      </Text>
+      <Field
+        // iOS changes its keypad only for a field that is newly focused.
+        key={letters}
+        label="Carton code"
+        icon="barcode-outline"
+        Input={Input}
+        value={field.text}
+        error={refused && errorOf(refused)}
+        autoFocus
+        autoComplete="off"
+        autoCapitalize={letters ? "characters" : "none"}
+        inputMode={letters ? "text" : "numeric"}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        style={styles.code}
+        onChangeText={(text) => {
+          field.change(text);
+          setRefused(null);
+        }}
+        onSubmitEditing={submitKey}
+        trailing={
+          <RoundButton
+            kind="plain"
+            color={colors.primary}
+            icon={letters ? "keypad" : "text"}
+            label={letters ? "Use digits" : "Use letters"}
+            onPress={() => setLetters(!letters)}
+          />
+        }
+      />
+      {refused?.kind === "doubtful" && (
+        <PillButton
+          kind="outline"
+          small
+          label="Count as over"
+          onPress={() => actions.countAsOver(refused).then(onClose)}
+        />
+      )}
+      <Suggestions codes={listings.shortCartonsEnding(field.text)} onPick={submit} />
+      <ButtonPair
+        left={{ label: "Cancel", onPress: onClose }}
+        right={{ label: "Submit", onPress: () => submit(field.text) }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ code: { fontSize: 18 } });

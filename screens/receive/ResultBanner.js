@@ -1,0 +1,84 @@
+import { StyleSheet, View } from "react-native";
+import CartonCode from "../../components/CartonCode.js";
+import Icon from "../../components/Icon.js";
+import PillButton from "../../components/PillButton.js";
+import RoundButton from "../../components/RoundButton.js";
+import Text from "../../components/Text.js";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { radius, space, tones } from "../../theme/index.js";
+import { wordsOfResult } from "./results.js";
+
+function Banner({ result, actions, attached }) {
+  const { tone, icon, title, aside, detail } = wordsOfResult(result);
+  const { fill, onFill } = tones[tone];
+  const doubtful = result.kind === "doubtful";
+  const isNews = result.kind !== "ready";
+  useAnnouncement(isNews && [title, aside, detail].filter(Boolean).join(". "), result);
+
+  return (
+    <View
+      role={isNews ? "alert" : undefined}
+      style={[styles.banner, !attached && styles.alone, { backgroundColor: fill }]}
+    >
+      <View style={styles.line}>
+        {icon && <Icon name={icon} size={28} color={onFill} />}
+        <View style={styles.words}>
+          <View style={styles.titles}>
+            <Text variant="heading" color={onFill} numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {Boolean(aside) && (
+              <Text variant="caption" color={onFill} style={styles.title}>
+                {aside}
+              </Text>
+            )}
+          </View>
+          {Boolean(detail) && (
+            <Text variant="caption" color={onFill}>
+              {detail}
+            </Text>
+          )}
+          {Boolean(result.code) && <CartonCode code={result.code} color={onFill} />}
+        </View>
+        {(doubtful || result.kind === "notSaved") && (
+          <RoundButton
+            kind="plain"
+            icon="close"
+            color={onFill}
+            label="Dismiss"
+            onPress={actions.dismiss}
+          />
+        )}
+      </View>
+      {doubtful && (
+        <PillButton
+          kind="outline"
+          small
+          label="Count as over"
+          focusable={false}
+          onPress={() => actions.countAsOver(result)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** `attached` is for the foot of the viewfinder, which rounds its corners. */
+export default function ResultBanner(props) {
+  return props.result && <Banner {...props} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: 6,
+    justifyContent: "center",
+    minHeight: 62,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+  },
+  alone: { borderRadius: radius.card },
+  line: { alignItems: "center", flexDirection: "row", gap: 10 },
+  words: { flex: 1 },
+  titles: { alignItems: "baseline", columnGap: space.sm, flexDirection: "row", flexWrap: "wrap" },
+  title: { flexShrink: 1 },
+});

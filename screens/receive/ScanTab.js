@@ -1,0 +1,42 @@
+import { useContext, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import Viewfinder from "../../components/viewfinder/Viewfinder.js";
+import { useLatest } from "../../hooks/useLatest.js";
+import { radius } from "../../theme/index.js";
+import { symbologiesFor } from "../../utils/barcodes.js";
+import { ReceiveContext } from "./ReceiveContext.js";
+import RecentScans from "./RecentScans.js";
+import ResultBanner from "./ResultBanner.js";
+
+const READY = { kind: "ready" };
+
+export default function ScanTab() {
+  const { state, result, actions, covered } = useContext(ReceiveContext);
+  const symbologies = useMemo(() => symbologiesFor([...state.expected]), [state.expected]);
+  const onRead = useLatest((read) => actions.fromCamera(read, { paused: covered }));
+
+  return (
+    <>
+      {state.booking.status === "open" ? (
+        <View style={styles.lens}>
+          <Viewfinder symbologies={symbologies} onRead={onRead} />
+          <ResultBanner attached result={result ?? READY} actions={actions} />
+        </View>
+      ) : (
+        result?.kind !== "opened" && <ResultBanner result={result} actions={actions} />
+      )}
+      <RecentScans state={state} actions={actions} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lens: {
+    borderRadius: radius.card,
+    flexBasis: 210,
+    flexGrow: 1,
+    flexShrink: 1,
+    maxHeight: 380,
+    overflow: "hidden",
+  },
+});

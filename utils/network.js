@@ -1,0 +1,17 @@
+import NetInfo from "@react-native-community/netinfo";
+
+// By default NetInfo asks Google whether the internet is there. Only our own server's answer matters.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export function onNetworkChange(listener) {
+  let last = null;
+  return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+    // Android also reports every change in signal strength.
+    const now = `${type} ${isConnected} ${isInternetReachable}`;
+    if (last !== null && now !== last) listener();
+    last = now;
+  });
+}
+
+/** True only if the phone is sure. Android calls a kind of network that it doesn't know unconnected. */
+export const hasNoNetwork = async () => (await NetInfo.refresh()).type === "none";
