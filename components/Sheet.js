@@ -46,6 +46,8 @@ export default function Sheet({ title, lead, onClose, children }) {
         backgroundComponent={Background}
         handleComponent={Handle}
         enablePanDownToClose
+        // Room for dragging past the top would leave a browser something to scroll.
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         topInset={insets.top + space.xl}
         onClose={onClose}

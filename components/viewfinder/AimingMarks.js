@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../theme/index.js";
+import Text from "../Text.js";
 
 const CORNERS = [
   { top: 0, left: 0 },
@@ -15,6 +16,15 @@ export default function AimingMarks() {
         <View key={at} style={[styles.corner, corner]} />
       ))}
       <View style={styles.line} />
+      <Text
+        variant="caption"
+        color={colors.onFill}
+        centred
+        maxFontSizeMultiplier={1}
+        style={styles.hint}
+      >
+        Blurred? Move back a little
+      </Text>
     </View>
   );
 }
@@ -37,6 +47,14 @@ const styles = StyleSheet.create({
     height: 26,
     position: "absolute",
     width: 26,
+  },
+  hint: {
+    left: -48,
+    position: "absolute",
+    right: -48,
+    textShadowColor: colors.text,
+    textShadowRadius: 3,
+    top: "100%",
   },
   line: { backgroundColor: colors.aim, height: 2, marginHorizontal: -24 },
 });

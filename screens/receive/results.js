@@ -59,7 +59,7 @@ const RESULTS = {
     tone: "neutral",
     icon: "scan",
     title: "Ready",
-    detail: "Blurred? Move back a little.",
+    detail: "Scan the next carton",
   }),
 };
 

@@ -8,13 +8,21 @@ export const withPreview = { extend: (app) => servePreview(app, previewPath(PREV
 
 /** The app in a browser context of its own, with the things that a receiver does to it. */
 export async function openPhone(browser, url, options) {
-  const context = await browser.newContext({ viewport: { width: 390, height: 844 }, permissions: ["camera"], ...options });
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    permissions: ["camera"],
+    ...options,
+  });
   const page = await context.newPage();
   const faults = [];
   page.on("pageerror", (error) => faults.push(error.stack ?? error.message));
-  page.on("console", (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()));
+  page.on(
+    "console",
+    (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()),
+  );
   page.on("request", (request) => {
-    if (/^http/.test(request.url()) && !request.url().startsWith(url)) faults.push(`called ${request.url()}`);
+    if (/^http/.test(request.url()) && !request.url().startsWith(url))
+      faults.push(`called ${request.url()}`);
   });
   await page.goto(url);
 
@@ -33,7 +41,8 @@ export async function openPhone(browser, url, options) {
     banner: (words) => page.getByRole("alert").filter({ hasText: words }).waitFor(),
 
     async counts(counts, timeout) {
-      for (const [name, count] of Object.entries(counts)) await phone.field(`${name} ${count}`).waitFor({ timeout });
+      for (const [name, count] of Object.entries(counts))
+        await phone.field(`${name} ${count}`).waitFor({ timeout });
     },
     async submitSignIn({ email, password }) {
       await phone.field("E-mail").fill(email);

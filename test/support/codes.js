@@ -5,7 +5,8 @@ export function sscc(serial) {
   return digits + checkDigit(digits);
 }
 
-export const ssccs = (count, first = 1) => Array.from({ length: count }, (_, at) => sscc(first + at));
+export const ssccs = (count, first = 1) =>
+  Array.from({ length: count }, (_, at) => sscc(first + at));
 
 export const withWrongCheckDigit = (code) => code.slice(0, 17) + ((Number(code[17]) + 1) % 10);
 

@@ -6,19 +6,28 @@ import { scratchFolder } from "./scratch.js";
 
 const start = (entry, args, env) =>
   // From a folder with no .env, so that a developer's own settings stay out of it.
-  spawn(process.execPath, [fileURLToPath(new URL(`../../server/${entry}`, import.meta.url)), ...args], {
-    cwd: scratchFolder,
-    env: { ...process.env, ...env },
-  });
+  spawn(
+    process.execPath,
+    [fileURLToPath(new URL(`../../server/${entry}`, import.meta.url)), ...args],
+    {
+      cwd: scratchFolder,
+      env: { ...process.env, ...env },
+    },
+  );
 
 export async function runToEnd(entry, args, env, input = "") {
   const child = start(entry, args, env);
   child.stdin.on("error", () => {}).end(input);
-  const [stdout, stderr, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, "close")]);
+  const [stdout, stderr, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, "close"),
+  ]);
   return { code, stdout, stderr };
 }
 
-export const runAdmin = ({ database }, args, input) => runToEnd("admin/main.js", args, { DATABASE_URL: database.url }, input);
+export const runAdmin = ({ database }, args, input) =>
+  runToEnd("admin/main.js", args, { DATABASE_URL: database.url }, input);
 
 export async function adminJson(server, args, input) {
   const { code, stdout, stderr } = await runAdmin(server, [...args, "--json"], input);

@@ -10,7 +10,10 @@ export function clientOf(url, token) {
   async function call(method, path, body) {
     const response = await fetch(url + path, {
       method,
-      headers: { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) },
+      headers: {
+        "content-type": "application/json",
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
       body: body && JSON.stringify(body),
     });
     return { status: response.status, headers: response.headers, body: await response.json() };
@@ -50,7 +53,10 @@ export async function createCompany({ url, services }, options) {
 
   async function addAccount(displayName = "Door 1", fields) {
     const account = { email: `${randomUUID().slice(0, 13)}@example.com`, password: randomUUID() };
-    return { ...(await addUser(services, id, { ...account, displayName, ...fields })), password: account.password };
+    return {
+      ...(await addUser(services, id, { ...account, displayName, ...fields })),
+      password: account.password,
+    };
   }
 
   return {
@@ -76,8 +82,15 @@ export async function createCompany({ url, services }, options) {
     },
 
     put: (reference, expectedCodes, fields) =>
-      platform.ok("PUT", pathOf({ reference }), { orderNumber: "PO-1", etd: "2027-03-14", reviewed: true, expectedCodes, ...fields }),
-    reopen: (booking) => platform.ok("POST", `${pathOf(booking)}/reopen`, { reason: "Second truck" }),
+      platform.ok("PUT", pathOf({ reference }), {
+        orderNumber: "PO-1",
+        etd: "2027-03-14",
+        reviewed: true,
+        expectedCodes,
+        ...fields,
+      }),
+    reopen: (booking) =>
+      platform.ok("POST", `${pathOf(booking)}/reopen`, { reason: "Second truck" }),
     receipts: async () => (await platform.ok("GET", "/platform/receipts")).receipts,
   };
 }

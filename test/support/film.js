@@ -24,7 +24,8 @@ function frameOf(barcodes) {
     const top = LABEL.top + 16 + row * pitch;
     let left = (WIDTH - widths.reduce((sum, width) => sum + width)) / 2;
     widths.forEach((width, at) => {
-      if (at % 2 === 0) paint(luma, 1, { left, top, right: left + width, bottom: top + pitch - 16 }, INK);
+      if (at % 2 === 0)
+        paint(luma, 1, { left, top, right: left + width, bottom: top + pitch - 16 }, INK);
       left += width;
     });
   });

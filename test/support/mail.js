@@ -9,7 +9,8 @@ export const takeMail = ({ inbox }, address) =>
     return inbox.mails.splice(at, 1)[0];
   });
 
-export const takeMailedCode = async (server, address) => /\b\d{6}\b/.exec((await takeMail(server, address)).text)[0];
+export const takeMailedCode = async (server, address) =>
+  /\b\d{6}\b/.exec((await takeMail(server, address)).text)[0];
 
 /** The mailed link, pointed at where the test's server listens. */
 export async function takeMailedLink(server, address) {

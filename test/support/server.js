@@ -19,7 +19,7 @@ export const testEnvironment = (database, inbox) => ({
 });
 
 /** The real server on a database and an SMTP inbox of its own, with a clock that can be put forward. */
-export async function startServer({ extend } = {}) {
+export async function startServer({ extend, logs = true } = {}) {
   const database = await createDatabase();
   const inbox = await startInbox();
   const settings = readSettings(testEnvironment(database, inbox));
@@ -29,20 +29,28 @@ export async function startServer({ extend } = {}) {
   let aheadMs = 0;
   const clock = { now: () => new Date(Date.now() + aheadMs), advance: (ms) => (aheadMs += ms) };
   const log = [];
-  const stops = [];
+  const stops = new Set();
 
   async function addInstance() {
     const own = await openPool(database.url);
-    const logger = { stream: { write: (line) => log.push(line) } };
-    const app = await buildServer({ pool: own, clock, settings, mailer: createMailer(settings), logger });
+    const logger = logs && { stream: { write: (line) => log.push(line) } };
+    const app = await buildServer({
+      pool: own,
+      clock,
+      settings,
+      mailer: createMailer(settings),
+      logger,
+    });
     extend?.(app);
-    stops.push(async () => {
+    async function stop() {
+      stops.delete(stop);
       const closed = app.close();
       app.server.closeAllConnections();
       await closed;
       await own.end();
-    });
-    return { app, url: await app.listen({ host: "127.0.0.1", port: 0 }) };
+    }
+    stops.add(stop);
+    return { app, stop, url: await app.listen({ host: "127.0.0.1", port: 0 }) };
   }
 
   const announcer = createAnnouncer(pool);
@@ -50,7 +58,11 @@ export async function startServer({ extend } = {}) {
     ...(await addInstance()),
     addInstance,
     services: { pool, clock, settings, announcer },
-    database, pool, clock, inbox, log,
+    database,
+    pool,
+    clock,
+    inbox,
+    log,
 
     /** Makes the jobs that are waiting for their time, or for a retry, due now. */
     hurryJobs: () =>
@@ -58,7 +70,7 @@ export async function startServer({ extend } = {}) {
         pg_notify('jobs:insert', '{"count":5}') from graphile_worker.jobs`),
 
     async stop() {
-      await Promise.all(stops.map((stop) => stop()));
+      await Promise.all([...stops].map((stop) => stop()));
       await announcer.flush();
       await Promise.all([pool.end(), inbox.close()]);
       await database.drop();

@@ -13,6 +13,8 @@ export async function serverForFile(options) {
 /** A company with two receivers, and the booking BK-1 that expects A, B and C. */
 export async function createCrew(server, codes = [A, B, C]) {
   const company = await createCompany(server);
-  const [one, two] = await Promise.all(["Door 1", "Door 2"].map((name) => company.addReceiver(name)));
+  const [one, two] = await Promise.all(
+    ["Door 1", "Door 2"].map((name) => company.addReceiver(name)),
+  );
   return { company, one, two, booking: await company.put("BK-1", codes) };
 }

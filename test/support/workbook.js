@@ -10,7 +10,8 @@ export function workbookOf(sheets, { numberFormat = "General" } = {}) {
   const strings = new Map();
   function cellOf(value, place) {
     if (value === null) return "";
-    if (value instanceof Date) return `<c r="${place}" s="1"><v>${value / 86400000 + DAYS_BEFORE_1970}</v></c>`;
+    if (value instanceof Date)
+      return `<c r="${place}" s="1"><v>${value / 86400000 + DAYS_BEFORE_1970}</v></c>`;
     if (typeof value === "boolean") return `<c r="${place}" t="b"><v>${Number(value)}</v></c>`;
     if (typeof value === "number") return `<c r="${place}" s="2"><v>${value}</v></c>`;
     if (!strings.has(value)) strings.set(value, strings.size);
@@ -18,11 +19,15 @@ export function workbookOf(sheets, { numberFormat = "General" } = {}) {
   }
   const rowOf = (cells, at) =>
     `<row r="${at + 1}">${cells.map((value, column) => cellOf(value, "ABCDEFGH"[column] + (at + 1))).join("")}</row>`;
-  const relation = (id, type, target) => `<Relationship Id="${id}" Type="${RELATION}/${type}" Target="${target}"/>`;
+  const relation = (id, type, target) =>
+    `<Relationship Id="${id}" Type="${RELATION}/${type}" Target="${target}"/>`;
   const names = Object.keys(sheets);
 
   const files = Object.fromEntries(
-    names.map((name, at) => [`xl/worksheets/sheet${at}.xml`, `<worksheet ${MAIN}><sheetData>${sheets[name].map(rowOf).join("")}</sheetData></worksheet>`]),
+    names.map((name, at) => [
+      `xl/worksheets/sheet${at}.xml`,
+      `<worksheet ${MAIN}><sheetData>${sheets[name].map(rowOf).join("")}</sheetData></worksheet>`,
+    ]),
   );
   Object.assign(files, {
     "xl/workbook.xml": `<workbook ${MAIN} xmlns:r="${RELATION}"><sheets>
@@ -37,5 +42,7 @@ export function workbookOf(sheets, { numberFormat = "General" } = {}) {
       <numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts>
       <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
   });
-  return zipSync(Object.fromEntries(Object.entries(files).map(([name, xml]) => [name, strToU8(xml)])));
+  return zipSync(
+    Object.fromEntries(Object.entries(files).map(([name, xml]) => [name, strToU8(xml)])),
+  );
 }
