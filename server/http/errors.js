@@ -1,7 +1,7 @@
 import { Refusal, invalid } from "../refusal.js";
 
 const DATABASE_AWAY =
-  /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300)|Connection terminated|timeout exceeded/;
+  /^(ECONN|EPIPE|ETIMEDOUT|08|57P|53300|55000)|Connection terminated|timeout exceeded/;
 
 const HTTP_ERRORS = { 413: "too_large", 415: "unsupported_type" };
 

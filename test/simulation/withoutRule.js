@@ -4,7 +4,7 @@ export const RULES = {
   "an undo of an unknown scan leaves a tombstone": {
     file: "server/receiving/undo.js",
     change: ["if (!found) {", "if (!found) { return {};"],
-    caughtAs: /an undone scan is still/,
+    caughtAs: /an undone scan is still|an outbox does not drain/,
   },
   "a result is shown only after its scan is saved": {
     file: "sync/actions.js",

@@ -1,6 +1,6 @@
 import { nameProblem } from "../../names.js";
 import { isLongNumber, looksRounded, readCode, reviewedOf, textOf } from "./cells.js";
-import { encodingAdvice } from "./csv.js";
+import { UNDECODED, encodingAdvice } from "./csv.js";
 import { columnsOfHeader } from "./header.js";
 import { quote } from "./problems.js";
 
@@ -14,7 +14,7 @@ function rowProblem(cells, row, sheet, encoding) {
   if (sheet.delimiter && cells.slice(sheet.header.cells.length).some(textOf)) {
     return `it has more cells than the header: put quotes around any cell that holds ${quote(sheet.delimiter)}`;
   }
-  const undecoded = Object.values(row).find((text) => text.includes("\ufffd"));
+  const undecoded = Object.values(row).find((text) => UNDECODED.test(text));
   if (undecoded) return `${quote(undecoded)} ${encodingAdvice(encoding)}`;
   if (nameProblem(row.reference)) return `the reference ${nameProblem(row.reference)}`;
   if (nameProblem(row.orderNumber)) return `the order ${nameProblem(row.orderNumber)}`;

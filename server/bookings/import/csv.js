@@ -4,6 +4,8 @@ import { fileRefusal } from "./problems.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 
+export const UNDECODED = /[\0\ufffd]/;
+
 export const encodingAdvice = (encoding) =>
   `is not ${encoding} text: save the file as "CSV UTF-8", or name its encoding with --encoding, such as windows-1252 or utf-16le`;
 
@@ -36,7 +38,7 @@ export function readCsv(bytes, encoding) {
 
   const { data, errors } = parse(delimiter);
   if (findHeader(data).missing.length > 0) {
-    if (/[\0\ufffd]/.test(text.slice(0, 4096)))
+    if (UNDECODED.test(text.slice(0, 4096)))
       throw fileRefusal(`The file ${encodingAdvice(encoding)}.`);
   } else if (errors.length > 0) {
     throw fileRefusal(`Row ${errors[0].row + 1}: a quotation mark is not closed.`);
