@@ -29,5 +29,5 @@ export default function GunInput() {
 }
 
 const styles = StyleSheet.create({
-  unseen: { height: 1, opacity: 0.01, padding: 0, position: "absolute", top: 0, width: 1 },
+  unseen: { height: 1, opacity: 0, padding: 0, position: "absolute", top: 0, width: 1 },
 });

@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import "./browser/barcodeDetector.js";
+import "./browser/focus.js";
 import { registerRootComponent } from "expo";
 import App from "../App.js";
 import { browserStorage, browserTokenStore } from "./browser/stores.js";

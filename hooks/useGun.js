@@ -1,7 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { Platform, TextInput } from "react-native";
-import { createBurstFinder, createGunTyping } from "../sync/gunTyping.js";
+import { createBurstFinder } from "../sync/gunBursts.js";
+import { createGunTyping } from "../sync/gunTyping.js";
 import { clock } from "../utils/clock.js";
 import { useLatest } from "./useLatest.js";
 
@@ -54,7 +55,7 @@ export function useGunField() {
 
 function listen(listener) {
   gun.listener = listener;
-  takeFocusSoon();
+  gun.field?.focus();
   return () => {
     if (gun.listener === listener) gun.listener = null;
   };
@@ -67,17 +68,28 @@ export function useGun(onRead) {
 }
 
 /**
- * The text of a visible field that a gun may fire into. At Enter, `findBurst` tells its read
- * from the rest of the text. `onBlur` gives the focus back to the gun.
+ * The text and the props of a visible field that a gun may fire into. A gun's read is taken out of
+ * the text and goes to `onRead(read, rest)`; a person's Enter goes to `onSubmit(text)`.
  */
-export function useSharedField(initial = "") {
+export function useSharedField({ initial = "", onRead, onSubmit }) {
   const [text, setText] = useState(initial);
-  const [bursts] = useState(() => createBurstFinder(clock));
+  const [bursts] = useState(() => createBurstFinder(clock, initial));
   useEffect(() => takeFocus, []);
 
-  function change(next) {
-    bursts.change(next);
-    setText(next);
+  function follow(outcome, otherwise) {
+    setText(outcome.text);
+    if (outcome.read) onRead(outcome.read, outcome.text);
+    else otherwise?.(outcome.text);
   }
-  return { text, change, findBurst: bursts.split, onBlur: takeFocusSoon };
+
+  return {
+    text,
+    replace: useCallback((next) => setText(bursts.replace(next).text), [bursts]),
+    props: {
+      value: text,
+      onChangeText: (next) => follow(bursts.change(next)),
+      onSubmitEditing: ({ nativeEvent }) => follow(bursts.enter(nativeEvent.text), onSubmit),
+      onBlur: takeFocusSoon,
+    },
+  };
 }

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { Platform } from "react-native";
 
 // By default NetInfo asks Google whether the internet is there. Only our own server's answer matters.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -14,4 +15,7 @@ export function onNetworkChange(listener) {
 }
 
 /** True only if the phone is sure. Android calls a kind of network that it doesn't know unconnected. */
-export const hasNoNetwork = async () => (await NetInfo.refresh()).type === "none";
+export async function hasNoNetwork() {
+  const { type, isConnected } = await NetInfo.refresh();
+  return Platform.OS === "android" ? type === "none" : isConnected === false;
+}

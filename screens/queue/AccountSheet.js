@@ -38,7 +38,7 @@ export default function AccountSheet({ onClose }) {
   const facts = {
     "Signed in as": user.email,
     Server: apiUrl,
-    Version: `Tallybay ${Constants.expoConfig.version}`,
+    Version: `Tallybay ${Constants.expoConfig?.version}`,
   };
   return (
     <Sheet title={user.displayName} lead={<IconTile icon="person-outline" />} onClose={onClose}>

@@ -50,10 +50,11 @@ function BookingCard({ booking, onOpen }) {
   const progress = `${scannedCount} of ${plural(expectedCount, "carton")}`;
   const name = [
     reference,
+    review.label,
     order,
     departure,
     progress,
-    ...[review, ...tags].map(({ label }) => label),
+    ...tags.map(({ label }) => label),
   ];
 
   return (

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, Keyboard, RefreshControl, StyleSheet } from "react-native";
+import { FlatList, RefreshControl, StyleSheet } from "react-native";
 import Field from "../../components/Field.js";
 import Header from "../../components/Header.js";
 import RoundButton from "../../components/RoundButton.js";
@@ -19,29 +19,27 @@ import FindCartonSheet from "./FindCartonSheet.js";
 export default function QueueScreen({ navigation }) {
   const dock = useDock();
   const status = useSyncStatus();
-  const search = useSharedField();
+  const search = useSharedField({ onRead: submitSearch, onSubmit: submitSearch });
   const { rows, searching } = useQueueRows(search.text);
   const [sheet, setSheet] = useState(null);
   const [refreshing, setRefreshing] = useState(null);
 
   const closeSheet = () => setSheet(null);
   const open = useLatest((bookingId, byScan = false) => {
-    Keyboard.dismiss();
     navigation.navigate("Receive", { bookingId, byScan });
   });
 
   const finder = useCartonFinder((bookings, read) => {
     closeSheet();
     // Where several open bookings list the carton, the receiver chooses among them.
-    search.change(bookings.length > 1 ? read : "");
+    search.replace(bookings.length > 1 ? read : "");
     if (bookings.length === 1) open(bookings[0].id, true);
   });
   useGun(finder.find);
 
-  function submitSearch({ nativeEvent }) {
-    const burst = search.findBurst(nativeEvent.text);
-    if (burst) search.change(burst.read);
-    finder.find(burst?.read ?? nativeEvent.text, { quietly: true });
+  function submitSearch(text) {
+    search.replace(text);
+    finder.find(text, { quietly: true });
   }
 
   async function refresh(by) {
@@ -86,20 +84,17 @@ export default function QueueScreen({ navigation }) {
         label="Search"
         icon="search"
         placeholder="Reference, order or carton"
-        value={search.text}
         error={!sheet && finder.miss}
         returnKeyType="search"
         style={styles.search}
-        onChangeText={search.change}
-        onBlur={search.onBlur}
-        onSubmitEditing={submitSearch}
+        {...search.props}
         trailing={
           search.text ? (
             <RoundButton
               kind="plain"
               icon="close-circle"
               label="Clear"
-              onPress={() => search.change("")}
+              onPress={() => search.replace("")}
             />
           ) : (
             <RoundButton

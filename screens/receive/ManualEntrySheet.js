@@ -21,16 +21,18 @@ const errorOf = ({ kind, reason, hint }) =>
     : [reason, hint].filter(Boolean).join(". ");
 
 export default function ManualEntrySheet({ receiving, listings, actions, onClose }) {
-  const field = useSharedField();
+  const field = useSharedField({ onRead: takeQuickText, onSubmit: submit });
   const signal = useSignal();
   const [letters, setLetters] = useState(false);
-  const [refused, setRefused] = useState(null);
+  const [refusal, setRefusal] = useState(null);
+  const refused = refusal?.rawValue === field.text ? refusal : null;
 
   async function submit(text) {
     const result = await receiving.read(text, "manual");
     if (result.kind === "invalid" || result.kind === "doubtful") {
       // The sheet stays, so that one wrong digit doesn't mean typing all 18 again.
-      setRefused(result);
+      field.replace(text);
+      setRefusal(result);
       signal("invalid");
     } else {
       actions.present(result);
@@ -38,11 +40,11 @@ export default function ManualEntrySheet({ receiving, listings, actions, onClose
     }
   }
 
-  function submitKey({ nativeEvent: { text } }) {
-    const burst = field.findBurst(text);
-    if (!burst || !(burst.rest || burst.read.startsWith("]"))) return submit(text);
+  // Quick text that is all of the field may be a paste. A prefix, or text before it, means a gun.
+  function takeQuickText(read, rest) {
+    if (!rest && !read.startsWith("]")) return submit(read);
     onClose();
-    return actions.fromGun(burst.read);
+    return actions.fromGun(read);
   }
 
   return (
@@ -56,7 +58,6 @@ export default function ManualEntrySheet({ receiving, listings, actions, onClose
         label="Carton code"
         icon="barcode-outline"
         Input={Input}
-        value={field.text}
         error={refused && errorOf(refused)}
         autoFocus
         autoComplete="off"
@@ -65,11 +66,7 @@ export default function ManualEntrySheet({ receiving, listings, actions, onClose
         submitBehavior="submit"
         blurOnSubmit={false}
         style={styles.code}
-        onChangeText={(text) => {
-          field.change(text);
-          setRefused(null);
-        }}
-        onSubmitEditing={submitKey}
+        {...field.props}
         trailing={
           <RoundButton
             kind="plain"

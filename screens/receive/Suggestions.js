@@ -19,7 +19,7 @@ export default function Suggestions({ codes, onPick }) {
       </Text>
       <Card flush>
         {codes.slice(0, MOST_SHOWN).map((code) => (
-          <Tappable key={code} label={`Count ${code}`} onPress={() => onPick(code)}>
+          <Tappable key={code} onPress={() => onPick(code)}>
             <CartonRow tone="primary" icon="cube-outline" code={code}>
               <Icon name="chevron-forward" color={colors.secondary} />
             </CartonRow>

@@ -1,4 +1,4 @@
-import { LIMITS, cutText } from "@tallybay/rules";
+import { LIMITS } from "@tallybay/rules";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import ButtonPair from "../../components/ButtonPair.js";
@@ -18,12 +18,10 @@ import NotReady from "./NotReady.js";
 import ReadOnlyNotice from "./ReadOnlyNotice.js";
 import ResultBanner from "./ResultBanner.js";
 
-const toNote = (text) => cutText(text, LIMITS.noteLength);
-
 export default function SummaryScreen({ navigation, route }) {
   const { receiving, state } = useReceiving(route.params.bookingId);
   const { result, actions } = useReads(receiving);
-  const note = useNoteDraft(route.params.bookingId);
+  const note = useNoteDraft(route.params.bookingId, actions.fromGun);
   const [step, setStep] = useState("review");
   const { phase, booking, counts, listings } = state;
   const closedByOthers = booking.status !== "open" && step !== "closing";
@@ -36,13 +34,6 @@ export default function SummaryScreen({ navigation, route }) {
     if (!closed) return setStep("review");
     note.discard();
     return navigation.popToTop();
-  }
-
-  function submitNote({ nativeEvent }) {
-    const burst = note.findBurst(nativeEvent.text);
-    if (!burst) return;
-    note.change(burst.rest);
-    actions.fromGun(burst.read);
   }
 
   const warning = step === "warning" && (
@@ -73,17 +64,11 @@ export default function SummaryScreen({ navigation, route }) {
           <Field
             label="Note (optional)"
             aside={`${Array.from(note.text).length}/${LIMITS.noteLength}`}
-            value={note.text}
             multiline
             autoCapitalize="sentences"
             autoCorrect
-            returnKeyType="done"
-            submitBehavior="blurAndSubmit"
-            blurOnSubmit
             style={styles.note}
-            onChangeText={(text) => note.change(toNote(text))}
-            onBlur={note.onBlur}
-            onSubmitEditing={submitNote}
+            {...note.props}
           />
           <ButtonPair
             left={{ label: "Cancel", onPress: navigation.goBack }}

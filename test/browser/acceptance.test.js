@@ -30,7 +30,11 @@ test("signing in checks the form, needs a connection, and leads to the Queue", a
 test("a wrong second factor shows an error, an expired one leads back, and the right one signs in", async (t) => {
   const account = await (await createCompany(server, { mfaRequired: true })).addAccount();
   const phone = await phoneFor(t);
-  const enter = (code) => phone.field("6-digit code").fill(code).then(() => phone.tap("Verify"));
+  const enter = (code) =>
+    phone
+      .field("6-digit code")
+      .fill(code)
+      .then(() => phone.tap("Verify"));
   await phone.submitSignIn(account);
   const first = await takeMailedCode(server, account.email);
   await enter(String(999999 - first).padStart(6, "0"));
@@ -45,7 +49,8 @@ test("a wrong second factor shows an error, an expired one leads back, and the r
 
 test("a queue row shows its booking, and refreshing updates the time", async (t) => {
   const { phone } = await signedIn(t, { timezoneId: "America/Los_Angeles" });
-  for (const words of ["BK-1", "Order PO-1", "Departs Sun 14 Mar", "Reviewed"]) await phone.see(words);
+  for (const words of ["BK-1", "Order PO-1", "Departs Sun 14 Mar", "Reviewed"])
+    await phone.see(words);
   await phone.page.clock.setFixedTime("2031-05-05T04:07:00-07:00");
   await phone.tap("Refresh");
   await phone.see("Refreshed 04:07");
@@ -53,7 +58,9 @@ test("a queue row shows its booking, and refreshing updates the time", async (t)
 
 test("a label held before the camera is matched once; shown again or typed, it is refused", async (t) => {
   const label = [barcodeOf(A)];
-  const { phone, one, booking } = await receiving(t, { film: filmOf([label, [], label, []], 3000) });
+  const { phone, one, booking } = await receiving(t, {
+    film: filmOf([label, [], label, []], 3000),
+  });
   await phone.banner("Matched");
   await phone.page.waitForTimeout(1500);
   assert.equal(await phone.text("Duplicate").count(), 0);
@@ -62,7 +69,10 @@ test("a label held before the camera is matched once; shown again or typed, it i
   await phone.type(A);
   await phone.banner("Already scanned");
   await phone.counts({ Expected: 3, Scanned: 1, Short: 2, Over: 0 });
-  assert.deepEqual((await one.counted(booking)).map(({ rawValue, source }) => [rawValue, source]), [[`00${A}`, "camera"]]);
+  assert.deepEqual(
+    (await one.counted(booking)).map(({ rawValue, source }) => [rawValue, source]),
+    [[`00${A}`, "camera"]],
+  );
 });
 
 test("a wrong check digit is Invalid, and nothing is stored", async (t) => {
@@ -81,20 +91,32 @@ test("overs name their booking or are unknown, and follow the server's reclassif
   await phone.open("BK-1");
   for (const code of [D, STRAY]) await phone.type(code);
   await phone.tab("Over");
-  await Promise.all([phone.counts({ Over: 2 }), phone.see(/^Over – on booking BK-2 ·/), phone.see(/^Over – unknown ·/)]);
+  await Promise.all([
+    phone.counts({ Over: 2 }),
+    phone.see(/^Over – on booking BK-2 ·/),
+    phone.see(/^Over – unknown ·/),
+  ]);
   await company.put("BK-3", [STRAY]);
   await phone.see(/^Over – on booking BK-3 ·/);
 });
 
 test("cartons filmed with no signal wait through a restart, and reach the server when it returns", async (t) => {
   const codes = [A, B, C, D];
-  const { phone, one, booking } = await signedIn(t, { codes, film: filmOf(codes.map((code) => [barcodeOf(code)]), 900) });
+  const { phone, one, booking } = await signedIn(t, {
+    codes,
+    film: filmOf(
+      codes.map((code) => [barcodeOf(code)]),
+      900,
+    ),
+  });
   await phone.page.waitForTimeout(1000);
   await phone.setOffline(true);
   await phone.open("BK-1");
   await phone.see("4 scans waiting");
   await phone.restartOffline();
-  await Promise.all(["Offline", "4 scans waiting", "4 of 4 cartons"].map((words) => phone.see(words)));
+  await Promise.all(
+    ["Offline", "4 scans waiting", "4 of 4 cartons"].map((words) => phone.see(words)),
+  );
   await phone.setOffline(false);
   await phone.see("0 scans waiting");
   assert.equal((await one.counted(booking)).length, 4);
@@ -105,7 +127,14 @@ test("a close with no signal shows both lists, syncs with the same counts and is
   await phone.setOffline(true);
   for (const code of [A, B, STRAY]) await phone.type(code);
   await phone.tap("Close receive");
-  for (const words of ["Short cartons (1)", "Over cartons (1)", C.slice(-6), STRAY.slice(-6), /^Offline: the crew's scans are as of/]) await phone.see(words);
+  for (const words of [
+    "Short cartons (1)",
+    "Over cartons (1)",
+    C.slice(-6),
+    STRAY.slice(-6),
+    /^Offline: the crew's scans are as of/,
+  ])
+    await phone.see(words);
   await phone.field("Note (optional)").fill("x".repeat(600));
   await phone.tap("Cancel");
   await phone.tap("Close receive");
@@ -122,7 +151,10 @@ test("a close with no signal shows both lists, syncs with the same counts and is
 
 test("with the camera denied there is a way to settings, and typing and a gun still work", async (t) => {
   const { phone } = await receiving(t, { permissions: [] });
-  const [dialog] = await Promise.all([phone.page.waitForEvent("dialog").then(async (shown) => (await shown.dismiss(), shown)), phone.tap("Open settings")]);
+  const [dialog] = await Promise.all([
+    phone.page.waitForEvent("dialog").then(async (shown) => (await shown.dismiss(), shown)),
+    phone.tap("Open settings"),
+  ]);
   assert.match(dialog.message(), /settings/);
   await phone.type(A);
   await phone.counts({ Scanned: 1 });

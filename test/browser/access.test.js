@@ -13,16 +13,24 @@ async function findingsOn(page) {
     const { violations } = await window.axe.run();
     const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
     const tooSmall = [...document.querySelectorAll("button, [role=tab], [role=switch]")].filter(
-      ({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 48,
+      ({ offsetWidth, offsetHeight }) =>
+        offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 48,
     );
-    return [...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), ...tooSmall.map(({ ariaLabel }) => `too small: ${ariaLabel}`)];
+    return [
+      ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      ...tooSmall.map(({ ariaLabel }) => `too small: ${ariaLabel}`),
+    ];
   });
 }
 
 test("no screen has a serious accessibility fault or a control too small for a glove", async (t) => {
   const { company, booking, one, two } = await createCrew(server, [A, ...ssccs(30, 1000)]);
   await company.put("BK-2", [D]);
-  await company.ok("POST", "/platform/users", { email: "invited@example.com", displayName: "Door 5", mfaRequired: true });
+  await company.ok("POST", "/platform/users", {
+    email: "invited@example.com",
+    displayName: "Door 5",
+    mfaRequired: true,
+  });
   const guarded = await company.addAccount("Door 3", { mfaRequired: true });
   const phone = await phoneFor(t, { viewport: { width: 360, height: 640 } });
   const taps = async (...names) => {
@@ -32,7 +40,10 @@ test("no screen has a serious accessibility fault or a control too small for a g
   const SCREENS = {
     "Sign-in": () => taps("Sign in"),
     Reset: () => taps("Forgot password"),
-    Code: () => taps("Back").then(() => phone.submitSignIn(guarded)).then(() => phone.see("Enter your code")),
+    Code: () =>
+      taps("Back")
+        .then(() => phone.submitSignIn(guarded))
+        .then(() => phone.see("Enter your code")),
     Queue: () => taps("Back").then(() => phone.signIn(one)),
     Menu: () => taps("Menu"),
     Find: () => taps("Done", "Find by camera"),
@@ -43,7 +54,11 @@ test("no screen has a serious accessibility fault or a control too small for a g
     "Type code": () => phone.type(booking.expectedCodes[3].slice(-4)),
     Options: () => taps("Cancel", "Options"),
     Summary: () => taps("Done", "Close receive"),
-    Rejections: () => taps("Cancel").then(() => two.close(booking, [])).then(() => phone.setOffline(false)).then(() => taps(/^Review/)),
+    Rejections: () =>
+      taps("Cancel")
+        .then(() => two.close(booking, []))
+        .then(() => phone.setOffline(false))
+        .then(() => taps(/^Review/)),
     Invitation: async () => phone.page.goto(await takeMailedLink(server, "invited@example.com")),
   };
   const findings = [];

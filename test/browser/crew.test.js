@@ -7,12 +7,17 @@ test("three phones split a truck, one offline until after the close, and nothing
   const codes = ssccs(120);
   const { phone: first, company, two } = await receiving(t, { codes });
   const [second, third] = [await phoneFor(t), await phoneFor(t)];
-  for (const [phone, account] of [[second, two], [third, await company.addAccount("Door 3")]]) {
+  for (const [phone, account] of [
+    [second, two],
+    [third, await company.addAccount("Door 3")],
+  ]) {
     await phone.signIn(account);
     await phone.open("BK-1");
   }
   await third.setOffline(true);
-  await Promise.all([first, second, third].map((phone, at) => phone.fire(...codes.slice(at * 40, at * 40 + 40))));
+  await Promise.all(
+    [first, second, third].map((phone, at) => phone.fire(...codes.slice(at * 40, at * 40 + 40))),
+  );
   await third.fire(codes[0]);
 
   await first.counts({ Scanned: 80 });
@@ -33,7 +38,10 @@ test("three phones split a truck, one offline until after the close, and nothing
   await third.button(/^Review/).waitFor({ state: "detached" });
 
   const { closed, reconciled, lateCodes } = (await company.receipts()).at(-1);
-  assert.deepEqual([closed.shortCount, reconciled.shortCount, reconciled.overCount, lateCodes], [40, 0, 0, codes.slice(80)]);
+  assert.deepEqual(
+    [closed.shortCount, reconciled.shortCount, reconciled.overCount, lateCodes],
+    [40, 0, 0, codes.slice(80)],
+  );
 });
 
 test("a shared phone keeps each user's unsent work for them, through sign-out and expiry", async (t) => {
@@ -43,7 +51,10 @@ test("a shared phone keeps each user's unsent work for them, through sign-out an
   for (const button of ["Back", "Menu", "Sign out"]) await phone.tap(button);
   await phone.see("2 items not synced");
   await phone.tap("Sign out");
-  await Promise.all([phone.see("2 unsent items waiting on this phone"), phone.see(/^Door 1 must sign in/)]);
+  await Promise.all([
+    phone.see("2 unsent items waiting on this phone"),
+    phone.see(/^Door 1 must sign in/),
+  ]);
 
   await phone.context.setOffline(false);
   await phone.signIn(two);
@@ -55,12 +66,17 @@ test("a shared phone keeps each user's unsent work for them, through sign-out an
 
   await phone.signIn(one);
   await phone.see("0 scans waiting");
-  assert.deepEqual((await one.counted(booking)).map(({ userId }) => userId), [one.id, one.id]);
+  assert.deepEqual(
+    (await one.counted(booking)).map(({ userId }) => userId),
+    [one.id, one.id],
+  );
 });
 
 test("a Wi-Fi login page means Offline, and loses nothing", async (t) => {
   const { phone, booking, one } = await receiving(t);
-  await phone.context.route(/\/(sync|scans)/, (route) => route.fulfill({ body: "<h1>Guest Wi-Fi</h1>" }));
+  await phone.context.route(/\/(sync|scans)/, (route) =>
+    route.fulfill({ body: "<h1>Guest Wi-Fi</h1>" }),
+  );
   await phone.fire(A);
   await Promise.all([phone.see("Offline"), phone.see("1 scan waiting")]);
   await phone.context.unrouteAll();

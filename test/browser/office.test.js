@@ -21,7 +21,10 @@ test("a spreadsheet is imported, received short and over, reported, reopened and
   await phone.signIn(await company.addAccount());
 
   const rows = [A, B].map((code) => ["BK-7", "PO-7", new Date("2027-03-14"), code]);
-  await admin("import", scratchFile("list.xlsx", workbookOf({ List: [["Booking", "PO", "ETD", "SSCC"], ...rows] })));
+  await admin(
+    "import",
+    scratchFile("list.xlsx", workbookOf({ List: [["Booking", "PO", "ETD", "SSCC"], ...rows] })),
+  );
   await phone.open("BK-7");
   for (const button of ["Close receive", "Confirm close"]) await phone.tap(button);
   await phone.see("No cartons scanned");
@@ -29,7 +32,10 @@ test("a spreadsheet is imported, received short and over, reported, reopened and
   await phone.fire(A, STRAY);
   for (const button of ["Close receive", "Confirm close"]) await phone.tap(button);
   const mail = await takeMail(server, OFFICE);
-  assert.deepEqual([mail.subject, mail.text.includes(B), mail.text.includes(STRAY)], ["BK-7: 1 short, 1 over", true, true]);
+  assert.deepEqual(
+    [mail.subject, mail.text.includes(B), mail.text.includes(STRAY)],
+    ["BK-7: 1 short, 1 over", true, true],
+  );
 
   await phone.open("BK-7");
   await admin("booking", "reopen", "BK-7", "--reason", "Second truck");
@@ -38,6 +44,12 @@ test("a spreadsheet is imported, received short and over, reported, reopened and
   assert.equal((await takeMail(server, OFFICE)).subject, "Correction: BK-7: nothing short or over");
 
   const receipts = await company.receipts();
-  assert.deepEqual(receipts.map(({ closed, reopenReason }) => [closed.shortCount, closed.overCount, reopenReason]), [[1, 1, null], [0, 0, "Second truck"]]);
+  assert.deepEqual(
+    receipts.map(({ closed, reopenReason }) => [closed.shortCount, closed.overCount, reopenReason]),
+    [
+      [1, 1, null],
+      [0, 0, "Second truck"],
+    ],
+  );
   await eventually(() => assert.deepEqual(webhook.verified(), receipts));
 });

@@ -5,12 +5,19 @@ import { receiving, signedIn } from "../support/browserSuite.js";
 import { A, B, C, D, ssccs } from "../support/codes.js";
 import { filmOf } from "../support/film.js";
 
-const OTHER_BARCODES = ["(420)31415", "(01)09528760000016"].map((text) => ({ bcid: "gs1-128", text, dontlint: true }));
+const OTHER_BARCODES = ["(420)31415", "(01)09528760000016"].map((text) => ({
+  bcid: "gs1-128",
+  text,
+  dontlint: true,
+}));
 
 test("a film of 100 cartons with three barcodes each gives 100 matched and no over, untouched", async (t) => {
   const codes = ssccs(100);
   const scenes = codes.map((code, at) => OTHER_BARCODES.toSpliced(at % 3, 0, barcodeOf(code)));
-  const { phone, one, booking } = await receiving(t, { codes, film: filmOf([[], [], ...scenes], 600) });
+  const { phone, one, booking } = await receiving(t, {
+    codes,
+    film: filmOf([[], [], ...scenes], 600),
+  });
   // The film loops, so a machine too busy to see a carton still gets it on the next round.
   await phone.counts({ Scanned: 100, Over: 0 }, 200000);
   await phone.see("0 scans waiting");
@@ -29,7 +36,10 @@ test("500 gun scans with no pause, across all three tabs, give 500", async (t) =
   await phone.banner("That was the last carton");
   await phone.counts({ Scanned: 500, Over: 0 });
   await phone.see("0 scans waiting");
-  assert.deepEqual((await one.counted(booking)).map(({ code, source }) => `${source} ${code}`), codes.map((code) => `scanner ${code}`));
+  assert.deepEqual(
+    (await one.counted(booking)).map(({ code, source }) => `${source} ${code}`),
+    codes.map((code) => `scanner ${code}`),
+  );
 });
 
 test("a gun may end a read with Tab or with nothing, and a doubtful read takes a tap", async (t) => {
@@ -52,14 +62,17 @@ test("on the Close summary a gun counts its carton, and neither closes nor write
   await phone.field("Note (optional)").pressSequentially("Seal 4471", { delay: 80 });
   await phone.fire(`00${B}`, "]C142031415", C);
   await phone.counts({ Scanned: 3, Over: 0 });
-  assert.deepEqual([await phone.field("Note (optional)").inputValue(), await company.receipts()], ["Seal 4471", []]);
+  assert.deepEqual(
+    [await phone.field("Note (optional)").inputValue(), await company.receipts()],
+    ["Seal 4471", []],
+  );
 });
 
 test("a torn label is found by its ending, and quick typing loses nothing", async (t) => {
   const { phone } = await receiving(t, { codes: [A, B, "HZN-4417-001"] });
   await phone.type(B.slice(-5));
   await phone.see(/^Only the end of a code/);
-  await phone.tap(`Count ${B}`);
+  await phone.tap(new RegExp(` ${B.slice(-6)}$`));
   await phone.tap("Type code");
   await phone.tap("Use letters");
   assert.equal(await phone.field("Carton code").getAttribute("inputmode"), "text");
@@ -87,7 +100,10 @@ test("a scan is undone by a swipe or a button, and an over moves to its booking"
   await phone.tap("Move to BK-2");
   await phone.counts({ Scanned: 0, Over: 0 });
   await phone.see("0 scans waiting");
-  assert.deepEqual([(await one.counted(booking)).length, (await one.counted(other)).length], [0, 1]);
+  assert.deepEqual(
+    [(await one.counted(booking)).length, (await one.counted(other)).length],
+    [0, 1],
+  );
 });
 
 test("the Queue is searched, and a carton scanned there opens its booking with no signal", async (t) => {
@@ -107,7 +123,10 @@ test("the Queue is searched, and a carton scanned there opens its booking with n
 test("the camera runs only on the Scan tab, and turning it off is remembered", async (t) => {
   const { phone } = await receiving(t);
   const camera = phone.page.locator("video");
-  for (const [leave, comeBack] of [[() => phone.tab("Over"), () => phone.tab("Scan")], [() => phone.tap("Close receive"), () => phone.tap("Cancel")]]) {
+  for (const [leave, comeBack] of [
+    [() => phone.tab("Over"), () => phone.tab("Scan")],
+    [() => phone.tap("Close receive"), () => phone.tap("Cancel")],
+  ]) {
     await camera.waitFor();
     await leave();
     await camera.waitFor({ state: "detached" });

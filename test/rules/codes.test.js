@@ -1,22 +1,56 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { canonicalCode, checkDigit, cleanText, isEmail, isSscc, normaliseCode, summarise } from "@tallybay/rules";
+import {
+  canonicalCode,
+  checkDigit,
+  cleanText,
+  isEmail,
+  isSscc,
+  normaliseCode,
+  summarise,
+} from "@tallybay/rules";
 import fc from "fast-check";
 import { A, sscc } from "../support/codes.js";
 
 fc.configureGlobal({ seed: 2027, numRuns: 1000 });
 
-const PIECES = ["]C1", "]d2", "]", "00", "(00)", A, " ", "\x1d", "\0", "\r\n", "😀", "\ud83d", "x".repeat(23), "7"];
-const anyRead = fc.array(fc.oneof(fc.constantFrom(...PIECES), fc.string({ unit: "binary", maxLength: 3 }))).map((pieces) => pieces.join(""));
+const PIECES = [
+  "]C1",
+  "]d2",
+  "]",
+  "00",
+  "(00)",
+  A,
+  " ",
+  "\x1d",
+  "\0",
+  "\r\n",
+  "😀",
+  "\ud83d",
+  "x".repeat(23),
+  "7",
+];
+const anyRead = fc
+  .array(fc.oneof(fc.constantFrom(...PIECES), fc.string({ unit: "binary", maxLength: 3 })))
+  .map((pieces) => pieces.join(""));
 
 test("normalising gives an SSCC's 18 digits however it is wrapped", () => {
-  for (const read of [A, `00${A}`, `(00)${A}`, `]C100${A}`, ` ]C1(00)${A}\r\n`, `\x1d00${A}`, `\x02]d200${A}\x03`]) {
+  for (const read of [
+    A,
+    `00${A}`,
+    `(00)${A}`,
+    `]C100${A}`,
+    ` ]C1(00)${A}\r\n`,
+    `\x1d00${A}`,
+    `\x02]d200${A}\x03`,
+  ]) {
     assert.equal(normaliseCode(read), A, JSON.stringify(read));
   }
 });
 
 test("normalising leaves other codes as they are, up to 48 characters", () => {
-  for (const code of ["hzn-4417/001", "0012345", `01${A}`, "001234567890123452"]) assert.equal(normaliseCode(code), code);
+  for (const code of ["hzn-4417/001", "0012345", `01${A}`, "001234567890123452"])
+    assert.equal(normaliseCode(code), code);
   assert.equal(normaliseCode("K".repeat(60)), "K".repeat(48));
   assert.equal(normaliseCode("😀".repeat(60)), "😀".repeat(48));
 });
@@ -55,8 +89,12 @@ test("every carton is scanned or short, and every scan matched or over", () => {
       const tally = summarise(expected, scanned);
       assert.equal(tally.scannedCount + tally.shortCodes.length, new Set(expected).size);
       assert.equal(tally.scannedCount + tally.overCount, new Set(scanned).size);
-      assert.ok(tally.shortCodes.every((code) => expected.includes(code) && !scanned.includes(code)));
-      assert.ok(tally.overCodes.every((code) => scanned.includes(code) && !expected.includes(code)));
+      assert.ok(
+        tally.shortCodes.every((code) => expected.includes(code) && !scanned.includes(code)),
+      );
+      assert.ok(
+        tally.overCodes.every((code) => scanned.includes(code) && !expected.includes(code)),
+      );
     }),
   );
 });
@@ -66,6 +104,8 @@ test("free text loses a NUL and half an emoji, and nothing else", () => {
 });
 
 test("an e-mail address is one address", () => {
-  for (const email of [" Dock.7+a@Example.com ", "o'neil@sub.example.co"]) assert.ok(isEmail(email), email);
-  for (const email of ["", "dock", "dock@example", "a@b.co,c@d.co", "a@b.co\nBcc: c@d.co"]) assert.ok(!isEmail(email), email);
+  for (const email of [" Dock.7+a@Example.com ", "o'neil@sub.example.co"])
+    assert.ok(isEmail(email), email);
+  for (const email of ["", "dock", "dock@example", "a@b.co,c@d.co", "a@b.co\nBcc: c@d.co"])
+    assert.ok(!isEmail(email), email);
 });

@@ -37,7 +37,15 @@ for (const [name, read] of Object.entries(CARRIERS)) {
 }
 
 test("an SSCC is never taken from the middle of other digits", () => {
-  for (const read of [`]C11000${A}`, `]C1400X00${A}`, `7700${A}`, `${A}4`, `00${A}4`, `020952876000001600${A}`, `https://example.com/00/${A}4`]) {
+  for (const read of [
+    `]C11000${A}`,
+    `]C1400X00${A}`,
+    `7700${A}`,
+    `${A}4`,
+    `00${A}4`,
+    `020952876000001600${A}`,
+    `https://example.com/00/${A}4`,
+  ]) {
     assert.equal(findSscc(read), null, read);
   }
 });
@@ -54,7 +62,12 @@ test("an unlisted SSCC, or a code like the booking's own, is a carton at once", 
 });
 
 test("a label's other barcodes are doubtful, and say what they look like", () => {
-  const hints = { "]C142031415": /postal/, "]C1910077": /store/, 19528760000013: /product/, "]d2010952876000001610L\x1d21S": /product/ };
+  const hints = {
+    "]C142031415": /postal/,
+    "]C1910077": /store/,
+    19528760000013: /product/,
+    "]d2010952876000001610L\x1d21S": /product/,
+  };
   for (const [read, hint] of Object.entries(hints)) {
     const reading = interpret(read, "camera");
     assert.deepEqual([reading.verdict, reading.reason], ["doubtful", "Not a carton code"]);
@@ -80,7 +93,13 @@ test("a typed code is found whatever its letter case and separators, unless two 
 
 test("a wrong check digit, an empty read and an endless one are invalid", () => {
   const wrong = withWrongCheckDigit(A);
-  for (const read of [wrong, `]C100${wrong}`, wrong.replace(/.{6}/g, "$& "), " \x1d", "7".repeat(9000)]) {
+  for (const read of [
+    wrong,
+    `]C100${wrong}`,
+    wrong.replace(/.{6}/g, "$& "),
+    " \x1d",
+    "7".repeat(9000),
+  ]) {
     for (const source of SOURCES) assert.equal(interpret(read, source).verdict, "invalid");
   }
 });

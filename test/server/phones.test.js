@@ -20,15 +20,34 @@ async function handsetOf(t, account, connect = connectTo(server.url, { proxy: fa
 async function listen(t, token) {
   const heard = { looks: [], linked: false };
   const onLinkChange = (linked) => (heard.linked = linked);
-  t.after(connectTo(second.url)(token).watch({ onLook: (ids) => heard.looks.push(...(ids ?? [])), onLinkChange }).stop);
+  t.after(
+    connectTo(second.url)(token).watch({
+      onLook: (ids) => heard.looks.push(...(ids ?? [])),
+      onLinkChange,
+    }).stop,
+  );
   await eventually(() => assert.ok(heard.linked));
   return heard;
 }
 
 test("a change on one instance, or by the admin command, reaches that company's sockets on another", async (t) => {
   const [ours, theirs] = [await createCrew(server), await createCrew(server)];
-  const [colleague, stranger] = [await listen(t, ours.two.token), await listen(t, theirs.one.token)];
-  for (const change of [() => adminJson(server, ["booking", "review", "BK-1", "--no-reviewed", "--company", ours.company.id]), () => ours.one.scan(ours.booking, A)]) {
+  const [colleague, stranger] = [
+    await listen(t, ours.two.token),
+    await listen(t, theirs.one.token),
+  ];
+  for (const change of [
+    () =>
+      adminJson(server, [
+        "booking",
+        "review",
+        "BK-1",
+        "--no-reviewed",
+        "--company",
+        ours.company.id,
+      ]),
+    () => ours.one.scan(ours.booking, A),
+  ]) {
     colleague.looks = [];
     await change();
     await eventually(() => assert.ok(colleague.looks.includes(ours.booking.id)));
@@ -45,7 +64,10 @@ test("a booking at the limit downloads in parts, resumes after a break, and clos
   const asked = [];
   const breaking = (token) => {
     const api = connectTo(server.url, { proxy: false })(token);
-    const fetchLists = (feeds) => (asked.push(feeds[0].after) === 3 ? Promise.reject(new Error("No signal")) : api.fetchLists(feeds));
+    const fetchLists = (feeds) =>
+      asked.push(feeds[0].after) === 3
+        ? Promise.reject(new Error("No signal"))
+        : api.fetchLists(feeds);
     return { ...api, fetchLists };
   };
   const handset = await handsetOf(t, one, breaking);
@@ -65,7 +87,9 @@ test("after a restore from backup, phones send again what the backup lacks", asy
   await handset.sync();
 
   await server.pool.query("delete from scans where booking_id = $1", [booking.id]);
-  await server.pool.query("update bookings set scan_version = 0, scanned_count = 0 where id = $1", [booking.id]);
+  await server.pool.query("update bookings set scan_version = 0, scanned_count = 0 where id = $1", [
+    booking.id,
+  ]);
   await adminJson(server, ["restored"]);
   for (const code of [B, D]) await two.scan(booking, code);
   await eventually(async () => {

@@ -20,12 +20,28 @@ test("a receipt keeps the counts as sent, and each late change makes a revision"
   await two.close(booking, [B, C], { note: "Second" });
 
   const receipts = await company.receipts();
-  assert.deepEqual(receipts.map(({ revision, cause, closed, reconciled, lateCodes }) => [revision, cause, closed.shortCount, reconciled.shortCount, lateCodes]), [
-    [1, "close", 2, 1, []], [2, "late_scan", 2, 0, [C]], [3, "late_scan", 2, 0, [C, STRAY]], [4, "late_scan", 2, 0, [C]], [5, "second_close", 2, 0, [C]],
-  ]);
+  assert.deepEqual(
+    receipts.map(({ revision, cause, closed, reconciled, lateCodes }) => [
+      revision,
+      cause,
+      closed.shortCount,
+      reconciled.shortCount,
+      lateCodes,
+    ]),
+    [
+      [1, "close", 2, 1, []],
+      [2, "late_scan", 2, 0, [C]],
+      [3, "late_scan", 2, 0, [C, STRAY]],
+      [4, "late_scan", 2, 0, [C]],
+      [5, "second_close", 2, 0, [C]],
+    ],
+  );
   const { note, closedBy, refusedCloses, cartons } = receipts.at(-1);
   assert.deepEqual([note, closedBy, refusedCloses[0].note], ["First", "Door 1", "Second"]);
-  assert.deepEqual(cartons.map(({ scannedBy, source }) => `${scannedBy} ${source}`), ["Door 1 camera", "Door 2 scanner", "Door 2 camera"]);
+  assert.deepEqual(
+    cartons.map(({ scannedBy, source }) => `${scannedBy} ${source}`),
+    ["Door 1 camera", "Door 2 scanner", "Door 2 camera"],
+  );
 
   await company.reopen(booking);
   await company.put("BK-1", [A]);
@@ -52,17 +68,33 @@ test("the CSV has a row per carton, and codes and notes stay text in a spreadshe
   const { company, booking, one } = await createCrew(server, [A, "0042", "MAR-1", "=1+1", "CTN7"]);
   await one.close(booking, [], { note: '@SUM(A1), "wet"' });
   await one.scan(booking, A);
-  const { stdout } = await runAdmin(server, ["receipts", "--company", company.id, "--format", "csv"]);
+  const { stdout } = await runAdmin(server, [
+    "receipts",
+    "--company",
+    company.id,
+    "--format",
+    "csv",
+  ]);
   const { data } = Papa.parse(stdout, { header: true, skipEmptyLines: true });
-  assert.deepEqual(data.map(({ code }) => code), [`="${A}"`, '="0042"', '="MAR-1"', "'=1+1", "CTN7"]);
-  assert.deepEqual([data[0].result, data[0].late, data[1].result, data[0].note], ["matched", "yes", "short", `'@SUM(A1), "wet"`]);
-  assert.deepEqual((await adminJson(server, ["receipts", "--company", company.id])).receipts, await company.receipts());
+  assert.deepEqual(
+    data.map(({ code }) => code),
+    [`="${A}"`, '="0042"', '="MAR-1"', "'=1+1", "CTN7"],
+  );
+  assert.deepEqual(
+    [data[0].result, data[0].late, data[1].result, data[0].note],
+    ["matched", "yes", "short", `'@SUM(A1), "wet"`],
+  );
+  assert.deepEqual(
+    (await adminJson(server, ["receipts", "--company", company.id])).receipts,
+    await company.receipts(),
+  );
 });
 
 test("a failed webhook is listed and retried until it is delivered, signed", async (t) => {
   const { company, booking, one } = await createCrew(server);
   const target = await startWebhookTarget(t, server, company);
-  const failures = async () => (await adminJson(server, ["webhook", "failures", "--company", company.id])).failures;
+  const failures = async () =>
+    (await adminJson(server, ["webhook", "failures", "--company", company.id])).failures;
   target.status = 302;
   await one.close(booking, []);
   await eventually(async () => assert.match((await failures())[0].error, /302/));
@@ -74,7 +106,14 @@ test("a failed webhook is listed and retried until it is delivered, signed", asy
 
 test("the office is mailed a real shortage, then its correction, and nothing else", async () => {
   const { company, booking, one, two } = await createCrew(server, [A]);
-  await adminJson(server, ["company", "set", "--company", company.id, "--office-email", "office@example.com"]);
+  await adminJson(server, [
+    "company",
+    "set",
+    "--company",
+    company.id,
+    "--office-email",
+    "office@example.com",
+  ]);
   const whole = await company.put("BK-2", [B]);
   await two.scan(whole, B);
   await one.close(whole, []);
@@ -86,5 +125,8 @@ test("the office is mailed a real shortage, then its correction, and nothing els
 
   await two.scan(booking, A);
   await server.hurryJobs();
-  assert.equal((await takeMail(server, "office@example.com")).subject, "Correction: BK-1: nothing short or over");
+  assert.equal(
+    (await takeMail(server, "office@example.com")).subject,
+    "Correction: BK-1: nothing short or over",
+  );
 });

@@ -4,6 +4,8 @@ import { servePreview } from "../../dev/server/preview.js";
 // Apart from the folder that `npm run dev` serves, so that both can run at once.
 export const PREVIEW_FOLDER = ".cache/preview";
 
+const API = /\/(auth|sync|scans|receives)\b/;
+
 export const withPreview = { extend: (app) => servePreview(app, previewPath(PREVIEW_FOLDER)) };
 
 /** The app in a browser context of its own, with the things that a receiver does to it. */
@@ -70,14 +72,16 @@ export async function openPhone(browser, url, options) {
       await phone.see(offline ? "Offline" : "Online");
     },
 
-    /** Restarts the app with no signal. Only its own files load, as they would from the phone. */
-    async restartOffline() {
-      const api = /\/(auth|sync|scans|receives)\b/;
-      await context.route(api, (route) => route.abort());
+    /** Lets only the app's own files load, as they would from a phone with no signal. */
+    async blockServer() {
+      await context.route(API, (route) => route.abort());
       await context.setOffline(false);
+    },
+    async restartOffline() {
+      await phone.blockServer();
       await page.reload({ waitUntil: "networkidle" });
       await context.setOffline(true);
-      await context.unroute(api);
+      await context.unroute(API);
     },
   };
   return phone;

@@ -17,6 +17,9 @@ export async function startWebhookTarget(t, server, company) {
 
   const url = `http://127.0.0.1:${listener.address().port}/receipts`;
   const { secret } = await adminJson(server, ["webhook", "set", url, "--company", company.id]);
-  const target = { status: 204, verified: () => accepted.map((call) => new Webhook(secret).verify(...call).data) };
+  const target = {
+    status: 204,
+    verified: () => accepted.map((call) => new Webhook(secret).verify(...call).data),
+  };
   return target;
 }

@@ -22,18 +22,25 @@ test("an answer that isn't recognisably ours is a failure to retry", async () =>
     [200, { "tallybay-api": "1" }, '{"pages":{"3":'],
   ];
   for (const [status, headers, body] of answers) {
-    assert.equal((await failureFrom((response) => response.writeHead(status, headers).end(body))).status, null);
+    assert.equal(
+      (await failureFrom((response) => response.writeHead(status, headers).end(body))).status,
+      null,
+    );
   }
 });
 
 test("a proxy's 413 and Retry-After are heeded", async () => {
-  const failure = await failureFrom((response) => response.writeHead(413, { "retry-after": "90" }).end());
+  const failure = await failureFrom((response) =>
+    response.writeHead(413, { "retry-after": "90" }).end(),
+  );
   assert.deepEqual([failure.tooLarge, failure.retryAfterMs], [true, 90000]);
 });
 
 test("a call that trickles on is given up after 15 s", async (t) => {
   t.mock.timers.enable({ apis: ["setTimeout"] });
-  const failure = await failureFrom((response) => response.write(" ", () => t.mock.timers.tick(15000)));
+  const failure = await failureFrom((response) =>
+    response.write(" ", () => t.mock.timers.tick(15000)),
+  );
   assert.equal(failure.timedOut, true);
 });
 

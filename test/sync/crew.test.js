@@ -25,7 +25,10 @@ test("a colleague's scan counts here, under their name, with or without the sock
 
   await mate.screen.scan(B);
   await handset.clock.advance(30000);
-  assert.deepEqual([screen.counts(), screen.view().listings.activeColleagues()], [[2, 1, 0], ["Door 2"]]);
+  assert.deepEqual(
+    [screen.counts(), screen.view().listings.activeColleagues()],
+    [[2, 1, 0], ["Door 2"]],
+  );
 });
 
 test("the crew's scans are still there after a restart with no signal", async () => {
@@ -57,14 +60,21 @@ test("a carton scanned on two phones counts once, and stays counted if the first
 test("work that a colleague's close overtook is shown rejected until it is acknowledged", async () => {
   const { backend, booking, handset, screen, mate } = await crewOfTwo();
   const counted = await screen.scan(A);
-  await offline(backend, () => Promise.all([screen.undo(counted), screen.scan(B), screen.close("Mine")]));
+  await offline(backend, () =>
+    Promise.all([screen.undo(counted), screen.scan(B), screen.close("Mine")]),
+  );
   await mate.screen.close();
   await handset.sync();
 
   const again = await (await handset.restart()).open(booking);
-  assert.deepEqual(again.rejections().map(({ kind, error, late }) => [kind, error, late]), [
-    ["receive", "booking_closed", false], ["scan", "booking_closed", true], ["undo", "booking_closed", false],
-  ]);
+  assert.deepEqual(
+    again.rejections().map(({ kind, error, late }) => [kind, error, late]),
+    [
+      ["receive", "booking_closed", false],
+      ["scan", "booking_closed", true],
+      ["undo", "booking_closed", false],
+    ],
+  );
   assert.deepEqual(again.counts(), [2, 1, 0]);
   await again.acknowledge(again.rejections().map(({ id }) => id));
   assert.equal((await handset.restart()).rows()[0].rejectedCount, 0);
@@ -75,13 +85,22 @@ test("a withdrawn booking stays in the queue until its rejections are seen, and 
   await offline(backend, () => screen.scan(C));
   backend.withdraw(booking);
   await handset.sync();
-  assert.deepEqual((await handset.restart()).rows().map(({ reference, status }) => [reference, status]), [["BK-1", "gone"]]);
+  assert.deepEqual(
+    (await handset.restart()).rows().map(({ reference, status }) => [reference, status]),
+    [["BK-1", "gone"]],
+  );
 
   const again = await handset.open(booking);
   await again.acknowledge(again.rejections().map(({ id }) => id));
   again.release();
   await handset.sync();
-  assert.deepEqual([handset.rows(), (await handset.storage.getAllKeys()).filter((key) => key.includes(booking.id))], [[], []]);
+  assert.deepEqual(
+    [
+      handset.rows(),
+      (await handset.storage.getAllKeys()).filter((key) => key.includes(booking.id)),
+    ],
+    [[], []],
+  );
 });
 
 test("a receiver can undo a scan that they made on another phone", async () => {

@@ -41,7 +41,13 @@ test("a label's other barcodes stay unseen and unheard, before its SSCC or after
   await film(4000, []);
   await fire(POSTAL, "]C1910077", `]C100${B}`, "19528760000013");
   await film(4000, []);
-  assert.deepEqual([shown, screen.counts()], [["matched", "matched"], [2, 1, 0]]);
+  assert.deepEqual(
+    [shown, screen.counts()],
+    [
+      ["matched", "matched"],
+      [2, 1, 0],
+    ],
+  );
 });
 
 test("a doubtful read is shown once no carton has been read for two seconds", async () => {

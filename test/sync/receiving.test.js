@@ -9,17 +9,39 @@ test("each kind of read gets its result, and only cartons are stored", async () 
   backend.put("BK-2", [D]);
   await handset.sync();
   const kinds = [];
-  for (const read of [`(00)${A}`, A, D, STRAY, withWrongCheckDigit(B), "42031415"]) kinds.push((await screen.scan(read)).kind);
-  assert.deepEqual(kinds, ["matched", "duplicate", "overOtherBooking", "overUnknown", "invalid", "doubtful"]);
+  for (const read of [`(00)${A}`, A, D, STRAY, withWrongCheckDigit(B), "42031415"])
+    kinds.push((await screen.scan(read)).kind);
+  assert.deepEqual(kinds, [
+    "matched",
+    "duplicate",
+    "overOtherBooking",
+    "overUnknown",
+    "invalid",
+    "doubtful",
+  ]);
   assert.deepEqual(screen.counts(), [1, 2, 2]);
-  assert.deepEqual(backend.counted(booking).map(({ rawValue }) => rawValue), [`(00)${A}`, D, STRAY]);
+  assert.deepEqual(
+    backend.counted(booking).map(({ rawValue }) => rawValue),
+    [`(00)${A}`, D, STRAY],
+  );
 });
 
 test("reads that arrive in the same instant count a carton once, and a close after them has them all", async () => {
   const { backend, screen } = await startShift();
-  const outcomes = await Promise.all([...[A, `00${A}`, B].map((read) => screen.read(read, "camera")), screen.close(), screen.close(), screen.scan(C)]);
-  assert.deepEqual(outcomes.map((each) => each.kind ?? each), ["matched", "duplicate", "matched", true, false, "closed"]);
-  assert.deepEqual(backend.receives().map(({ shortCodes }) => shortCodes), [[C]]);
+  const outcomes = await Promise.all([
+    ...[A, `00${A}`, B].map((read) => screen.read(read, "camera")),
+    screen.close(),
+    screen.close(),
+    screen.scan(C),
+  ]);
+  assert.deepEqual(
+    outcomes.map((each) => each.kind ?? each),
+    ["matched", "duplicate", "matched", true, false, "closed"],
+  );
+  assert.deepEqual(
+    backend.receives().map(({ shortCodes }) => shortCodes),
+    [[C]],
+  );
 });
 
 test("a doubtful read counts once it is confirmed, and is a duplicate from then on", async () => {
@@ -32,7 +54,10 @@ test("a doubtful read counts once it is confirmed, and is a duplicate from then 
 
 test("the last expected carton says so", async () => {
   const { screen } = await startShift([A, B]);
-  assert.deepEqual([(await screen.scan(A)).complete, (await screen.scan(B)).complete], [false, true]);
+  assert.deepEqual(
+    [(await screen.scan(A)).complete, (await screen.scan(B)).complete],
+    [false, true],
+  );
 });
 
 test("an undone carton can be scanned again, offline too", async () => {
@@ -44,7 +69,10 @@ test("an undone carton can be scanned again, offline too", async () => {
   const second = await screen.scan(A);
   backend.offline = false;
   await handset.sync();
-  assert.deepEqual(backend.counted(booking).map(({ id }) => id), [second.id]);
+  assert.deepEqual(
+    backend.counted(booking).map(({ id }) => id),
+    [second.id],
+  );
 });
 
 test("a closed booking is read-only until the office reopens it", async () => {
@@ -56,7 +84,13 @@ test("a closed booking is read-only until the office reopens it", async () => {
   await handset.sync();
   for (const code of [B, C]) await screen.scan(code);
   await screen.close();
-  assert.deepEqual(backend.receives().map(({ shortCount, note }) => [shortCount, note]), [[2, "wet \ufffd"], [0, null]]);
+  assert.deepEqual(
+    backend.receives().map(({ shortCount, note }) => [shortCount, note]),
+    [
+      [2, "wet \ufffd"],
+      [0, null],
+    ],
+  );
 });
 
 test("a changed list reclassifies both ways, waiting scans included", async () => {
@@ -77,7 +111,10 @@ test("an over moves to the open booking that lists it", async () => {
   await handset.sync();
   assert.equal((await screen.move((await screen.scan(D)).id)).kind, "moved");
   await settled();
-  assert.deepEqual([backend.counted(booking).length, backend.counted(other).map(({ result }) => result)], [0, ["matched"]]);
+  assert.deepEqual(
+    [backend.counted(booking).length, backend.counted(other).map(({ result }) => result)],
+    [0, ["matched"]],
+  );
 });
 
 test("the queue is ordered by departure with closed bookings last, and is searched", async () => {
@@ -86,7 +123,11 @@ test("the queue is ordered by departure with closed bookings last, and is search
   backend.put("BK-9", [D], { etd: "2027-04-01" });
   await screen.close();
   await handset.sync();
-  const found = (text) => handset.dock().search(handset.rows(), text).map(({ reference }) => reference);
+  const found = (text) =>
+    handset
+      .dock()
+      .search(handset.rows(), text)
+      .map(({ reference }) => reference);
   assert.deepEqual(found(" "), ["BK-9", "BK-10", "BK-1"]);
   for (const text of ["bk 10", "po77", "n0042"]) assert.deepEqual(found(text), ["BK-10"]);
   assert.deepEqual(found(`(00)${D}`), ["BK-9"]);
@@ -97,5 +138,8 @@ test("a torn label's ending offers only short cartons", async () => {
   const { screen } = await startShift(["A-70042", "B-80042", "C-90042", "D-00043"]);
   await screen.scan("B-80042");
   const { shortCartonsEnding } = screen.view().listings;
-  assert.deepEqual([shortCartonsEnding("0042"), shortCartonsEnding("042")], [["A-70042", "C-90042"], []]);
+  assert.deepEqual(
+    [shortCartonsEnding("0042"), shortCartonsEnding("042")],
+    [["A-70042", "C-90042"], []],
+  );
 });

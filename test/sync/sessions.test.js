@@ -11,7 +11,10 @@ test("an expired session works on offline, then asks for sign-in and uploads", a
   await (await (await handset.restart()).open(booking)).scan(B);
   backend.offline = false;
   await handset.sync();
-  assert.deepEqual([handset.session().phase, handset.session().expiredEmail], ["signedOut", account.email]);
+  assert.deepEqual(
+    [handset.session().phase, handset.session().expiredEmail],
+    ["signedOut", account.email],
+  );
   await handset.signIn(account);
   assert.equal(backend.counted(booking).length, 2);
 });
@@ -21,17 +24,25 @@ test("the next user neither sees nor sends what the last one left, and it waits 
   backend.offline = true;
   await screen.scan(A);
   await handset.signOut();
-  assert.deepEqual((await handset.restart()).session().unsent, [{ userId: account.id, displayName: "Door 1", count: 1 }]);
+  assert.deepEqual((await handset.restart()).session().unsent, [
+    { userId: account.id, displayName: "Door 1", count: 1 },
+  ]);
 
   backend.offline = false;
   await handset.sync();
   assert.equal(backend.sessions.size, 0);
   await handset.signIn(backend.addAccount("Door 2"));
-  assert.deepEqual([(await handset.open(booking)).counts(), backend.counted(booking)], [[0, 3, 0], []]);
+  assert.deepEqual(
+    [(await handset.open(booking)).counts(), backend.counted(booking)],
+    [[0, 3, 0], []],
+  );
 
   await handset.signOut();
   await handset.signIn(account);
-  assert.deepEqual(backend.counted(booking).map(({ userId }) => userId), [account.id]);
+  assert.deepEqual(
+    backend.counted(booking).map(({ userId }) => userId),
+    [account.id],
+  );
 });
 
 test("signing out with nothing waiting leaves nothing on the phone", async () => {
@@ -44,7 +55,10 @@ test("signing out with nothing waiting leaves nothing on the phone", async () =>
 test("a token that outlived the app's data is ended, not used", async () => {
   const { backend, handset } = await startShift();
   handset.storage.values.clear();
-  assert.deepEqual([(await handset.restart()).session().phase, backend.sessions.size], ["signedOut", 0]);
+  assert.deepEqual(
+    [(await handset.restart()).session().phase, backend.sessions.size],
+    ["signedOut", 0],
+  );
 });
 
 test("a secure store that fails leads to Sign-in and keeps the outbox", async () => {

@@ -57,7 +57,10 @@ test("a scan made the instant after a start waits for the other bookings' lists"
   await handset.sync();
   backend.offline = true;
   await handset.restart();
-  assert.equal((await handset.dock().receiving(booking.id).read(D, "scanner")).otherBookingRef, "BK-2");
+  assert.equal(
+    (await handset.dock().receiving(booking.id).read(D, "scanner")).otherBookingRef,
+    "BK-2",
+  );
 });
 
 test("5,000 waiting scans among 90,000 cartons survive a restart, in small values and small writes", async () => {
@@ -78,7 +81,10 @@ test("5,000 waiting scans among 90,000 cartons survive a restart, in small value
   assert.equal((await handset.restart()).status().pendingScanCount, 5000);
   backend.offline = false;
   await handset.sync();
-  assert.deepEqual([backend.counted(booking).length, backend.receives()[0].shortCodes.length], [5000, 45000]);
+  assert.deepEqual(
+    [backend.counted(booking).length, backend.receives()[0].shortCodes.length],
+    [5000, 45000],
+  );
 });
 
 test("a long document is the old one or the new one, wherever its write breaks off", async () => {
@@ -87,9 +93,20 @@ test("a long document is the old one or the new one, wherever its write breaks o
     const storage = createMemoryStorage();
     await (await openDocuments(storage, "u")).write((store) => store("doc", before));
     let left = writes;
-    const breaking = { ...storage, setItem: (key, value) => (left-- > 0 ? storage.setItem(key, value.toWellFormed()) : Promise.reject(new Error("Dead"))) };
-    await (await openDocuments(breaking, "u")).write((store) => store("doc", after)).catch(() => {});
-    assert.deepEqual(await (await openDocuments(storage, "u")).read("doc"), writes === 5 ? after : before);
+    const breaking = {
+      ...storage,
+      setItem: (key, value) =>
+        left-- > 0 ? storage.setItem(key, value.toWellFormed()) : Promise.reject(new Error("Dead")),
+    };
+    await (
+      await openDocuments(breaking, "u")
+    )
+      .write((store) => store("doc", after))
+      .catch(() => {});
+    assert.deepEqual(
+      await (await openDocuments(storage, "u")).read("doc"),
+      writes === 5 ? after : before,
+    );
   }
 });
 
@@ -100,8 +117,17 @@ test("what version 1 stored on a phone opens whole", async () => {
     storage: createMemoryStorage(Object.entries(stored.storage)),
     tokenStore: createMemoryTokenStore(stored.tokenStore),
   });
-  assert.deepEqual(handset.rows().map((row) => [row.reference, row.status, row.closePending, row.duplicateCount]), [["BK-1", "open", false, 1], ["BK-2", "closed", true, 0]]);
+  assert.deepEqual(
+    handset.rows().map((row) => [row.reference, row.status, row.closePending, row.duplicateCount]),
+    [
+      ["BK-1", "open", false, 1],
+      ["BK-2", "closed", true, 0],
+    ],
+  );
   const screen = await handset.open(handset.rows()[0]);
-  assert.deepEqual([screen.counts(), screen.view().listings.expectedCodes("short")], [[2, 1, 1], [C]]);
+  assert.deepEqual(
+    [screen.counts(), screen.view().listings.expectedCodes("short")],
+    [[2, 1, 1], [C]],
+  );
   assert.deepEqual([handset.status().pendingScanCount, handset.status().pendingItemCount], [2, 4]);
 });

@@ -1,0 +1,55 @@
+const KEY_GAP_MS = 50;
+const ENTER_GAP_MS = 200;
+const SHORTEST_READ = 4;
+const SSCC_READ = /(?:\][A-Za-z]\d)?(?:\(00\)|00)?\d{18}$/;
+
+function commonStart(a, b) {
+  let length = 0;
+  while (length < a.length && a[length] === b[length]) length += 1;
+  return length;
+}
+
+/**
+ * Tells a gun's read from a person's words, by its speed, in a field that both can type into. Each
+ * function gives `{ text }` for the field to show, with the `read` if a gun has just finished one.
+ */
+export function createBurstFinder(clock, initial = "") {
+  let text = initial;
+  let burst = { end: 0, length: 0, at: -Infinity };
+  // A phone ignores new text for a field while keys are arriving, so a taken read may still be there.
+  let taken = null;
+
+  function takeRead(fieldText, end = burst.end) {
+    const { length, at } = burst;
+    burst = { ...burst, length: 0 };
+    if (length < SHORTEST_READ || clock.now() - at > ENTER_GAP_MS) return { text };
+    const head = text.slice(0, end);
+    // A busy moment can break a burst in two, so a whole SSCC is taken wherever the burst began.
+    const read = head.slice(-Math.max(length, SSCC_READ.exec(head)?.[0].length ?? 0));
+    if (/\s/.test(read) || !/\d/.test(read)) return { text };
+    text = head.slice(0, -read.length) + text.slice(end);
+    taken = { fieldText, text };
+    return { text, read };
+  }
+
+  function change(fieldText) {
+    if (taken && (fieldText === taken.fieldText || !fieldText.startsWith(taken.fieldText)))
+      taken = null;
+    const next = taken ? taken.text + fieldText.slice(taken.fieldText.length) : fieldText;
+    const [start, added] = [commonStart(text, next), next.length - text.length];
+    const ended = added === 1 && next[start] === "\n" && takeRead(fieldText, start);
+    if (ended.read) return ended;
+
+    const sofar = clock.now() - burst.at <= KEY_GAP_MS ? burst.length : 0;
+    burst = { end: start + added, length: added > 0 ? sofar + added : 0, at: clock.now() };
+    text = next;
+    return { text };
+  }
+
+  function replace(next) {
+    [text, taken, burst.length] = [next, null, 0];
+    return { text };
+  }
+
+  return { change, replace, enter: (fieldText) => takeRead(fieldText) };
+}
