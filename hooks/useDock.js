@@ -1,7 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { useServices } from "./useServices.js";
-import { useView } from "./useView.js";
+import { useBusyView } from "./useView.js";
 
 /** The signed-in user's engine. A screen keeps the one it started with while it is being closed. */
 export function useDock() {
@@ -9,11 +8,11 @@ export function useDock() {
   return useState(() => phone.state.get().dock)[0];
 }
 
-export const useSyncStatus = () => useView(useDock().status, { live: useIsFocused() });
+export const useSyncStatus = () => useBusyView(useDock().status);
 
 export function useQueueRows(search) {
   const dock = useDock();
-  const rows = useView(dock.rows, { live: useIsFocused() });
+  const rows = useBusyView(dock.rows);
   const text = useDeferredValue(search);
   const [listsLoaded, setListsLoaded] = useState(false);
   useEffect(() => {

@@ -1,8 +1,8 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { createPresenter } from "../sync/presenter.js";
+import { createCell } from "../sync/view.js";
 import { clock } from "../utils/clock.js";
 import { useGun } from "./useGun.js";
-import { useLatest } from "./useLatest.js";
 import { useSignal } from "./usePreferences.js";
 
 const SHOWN_MS = 8000;
@@ -17,44 +17,50 @@ const SIGNALS = {
   overUnknown: "over",
 };
 
-/** Takes reads from the camera and a gun for a booking, and gives the result to show and sounds it. */
-export function useReads(receiving) {
-  const [result, setResult] = useState(null);
-  const signal = useSignal();
+function createReads(receiving, signal) {
+  const result = createCell(null);
+  let timer;
 
-  const show = useLatest((next, { silent }) => {
-    setResult(next);
+  function show(next, { silent }) {
+    result.set(next);
     if (!silent) signal(next.complete ? "complete" : (SIGNALS[next.kind] ?? "invalid"));
+    // An old "Matched" must not be taken for the next carton's.
+    clearTimeout(timer);
+    if (!UNTIL_DISMISSED.includes(next.kind)) timer = setTimeout(() => result.set(null), SHOWN_MS);
+  }
+
+  const { present, fromCamera, fromGun, stop } = createPresenter({
+    clock,
+    read: receiving.read,
+    show,
   });
-  const presenter = useMemo(
-    () => createPresenter({ clock, read: receiving.read, show }),
-    [receiving, show],
-  );
-  useEffect(() => presenter.stop, [presenter]);
-  useGun(presenter.fromGun);
+  const showFailure = () => present({ kind: "notSaved" });
 
-  // An old "Matched" must not be taken for the next carton's.
-  useEffect(() => {
-    if (!result || UNTIL_DISMISSED.includes(result.kind)) return undefined;
-    const timer = setTimeout(() => setResult(null), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [result]);
+  return {
+    result,
+    present,
+    fromCamera,
+    fromGun,
+    dismiss: () => result.set(null),
+    countAsOver: (doubtful) => receiving.countAsOver(doubtful).then(present),
+    move: (id) => receiving.move(id).then(present),
+    acknowledge: (ids) => receiving.acknowledge(ids).catch(showFailure),
+    undo: (id, code) =>
+      receiving
+        .undo(id)
+        .then((done) => done && show({ kind: "undone", code }, { silent: true }), showFailure),
+    stop() {
+      stop();
+      clearTimeout(timer);
+    },
+  };
+}
 
-  const actions = useMemo(() => {
-    const { present } = presenter;
-    const showFailure = () => present({ kind: "notSaved" });
-    return {
-      present,
-      fromCamera: presenter.fromCamera,
-      fromGun: presenter.fromGun,
-      dismiss: () => setResult(null),
-      countAsOver: (doubtful) => receiving.countAsOver(doubtful).then(present),
-      move: (id) => receiving.move(id).then(present),
-      acknowledge: (ids) => receiving.acknowledge(ids).catch(showFailure),
-      undo: (id, code) =>
-        receiving.undo(id).then((done) => done && setResult({ kind: "undone", code }), showFailure),
-    };
-  }, [presenter, receiving]);
-
-  return { result, actions };
+/** What a receiver does to a booking's cartons, each with its `result` shown and sounded. */
+export function useReads(receiving) {
+  const signal = useSignal();
+  const reads = useMemo(() => createReads(receiving, signal), [receiving, signal]);
+  useEffect(() => reads.stop, [reads]);
+  useGun(reads.fromGun);
+  return reads;
 }

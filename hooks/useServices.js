@@ -2,11 +2,11 @@ import { randomUUID } from "expo-crypto";
 import { createContext, useContext, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { createPhone } from "../sync/phone.js";
+import { createPreferences } from "../sync/storage/preferences.js";
 import { connectTo } from "../utils/api.js";
 import { clock } from "../utils/clock.js";
 import { prepareFeedback } from "../utils/feedback.js";
 import { onNetworkChange } from "../utils/network.js";
-import { createPreferences } from "../utils/preferences.js";
 
 export const ServicesContext = createContext(null);
 

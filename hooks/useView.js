@@ -1,7 +1,30 @@
-import { useSyncExternalStore } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 
-const ignoreChanges = () => () => {};
+export const useView = (view) => useSyncExternalStore(view.subscribe, view.get);
 
-/** A view's value. A screen that is covered passes `live: false`, and costs nothing per scan. */
-export const useView = (view, { live = true } = {}) =>
-  useSyncExternalStore(live ? view.subscribe : ignoreChanges, view.get);
+/**
+ * A view that changes with every scan. It is drawn just after the scan's banner, once for changes
+ * that come together, and not at all while its screen is covered.
+ */
+export function useBusyView(view) {
+  const inFront = useIsFocused();
+  const subscribe = useCallback(
+    (redraw) => {
+      let timer = null;
+      const unsubscribe = view.subscribe(() => {
+        if (!inFront) return;
+        timer ??= setTimeout(() => {
+          timer = null;
+          redraw();
+        });
+      });
+      return () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [view, inFront],
+  );
+  return useSyncExternalStore(subscribe, view.get);
+}

@@ -54,7 +54,7 @@ export async function buildServer({ pool, mailer, clock, settings, logger = fals
   app.addHook("onResponse", logAnswer);
   app.addHook("onClose", announcer.flush);
   acceptBodies(app);
-  await setHeaders(app);
+  app.addHook("onRequest", setHeaders);
   await app.register(compress, { encodings: ["gzip"] });
   await publishOpenApi(app);
 

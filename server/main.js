@@ -1,3 +1,4 @@
+import pino from "pino";
 import { buildServer } from "./app.js";
 import { systemClock } from "./clock.js";
 import { migrate } from "./database/migrate.js";
@@ -11,7 +12,8 @@ async function main() {
   const pool = await openPool(settings.databaseUrl);
   await migrate(pool);
   const mailer = createMailer(settings);
-  const app = await buildServer({ pool, mailer, clock: systemClock, settings, logger: true });
+  const logger = { stream: pino.destination({ sync: false }) };
+  const app = await buildServer({ pool, mailer, clock: systemClock, settings, logger });
   await serveUntilStopped(app, settings, () => pool.end());
 }
 

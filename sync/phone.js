@@ -3,7 +3,7 @@ import { createRetrier } from "./retrier.js";
 import { userPrefix } from "./storage/documents.js";
 import { eraseUser, findUnsent } from "./storage/users.js";
 import { createTurns } from "./turns.js";
-import { createView } from "./view.js";
+import { createCell } from "./view.js";
 
 const SIGNED_OUT = { userId: null, token: null, ended: [] };
 
@@ -19,13 +19,7 @@ export function createPhone({ storage, tokenStore, connect, newId, clock }) {
   // One value, so that no crash can pair a token with the wrong user. `ended` holds the tokens of
   // sessions that were signed out of before the server could be told.
   let tokens = SIGNED_OUT;
-  let current = { phase: "starting" };
-  const state = createView(() => current);
-
-  function become(next) {
-    current = next;
-    state.invalidate();
-  }
+  const state = createCell({ phase: "starting" });
 
   async function saveTokens(next) {
     await tokenStore.write(JSON.stringify(next));
@@ -54,13 +48,17 @@ export function createPhone({ storage, tokenStore, connect, newId, clock }) {
   });
 
   async function showSignIn(expiredEmail = null) {
-    become({ phase: "signedOut", expiredEmail, unsent: await findUnsent(storage).catch(() => []) });
+    state.set({
+      phase: "signedOut",
+      expiredEmail,
+      unsent: await findUnsent(storage).catch(() => []),
+    });
   }
 
   async function enter(user, token) {
     const onExpired = () =>
       inTurn(async () => {
-        if (current.dock !== dock) return;
+        if (state.get().dock !== dock) return;
         await dock.stop();
         // If this can't be saved, the next start finds the token refused again.
         await saveTokens({ ...SIGNED_OUT, ended: tokens.ended }).catch(() => {});
@@ -74,11 +72,11 @@ export function createPhone({ storage, tokenStore, connect, newId, clock }) {
       clock,
       onExpired,
     });
-    become({ phase: "signedIn", dock });
+    state.set({ phase: "signedIn", dock });
   }
 
   async function resume() {
-    if (current.phase === "signedIn") return;
+    if (state.get().phase === "signedIn") return;
     // Android's secure store can fail for good after a restore. Signing in again finds the records.
     tokens =
       (await tokenStore
@@ -96,7 +94,7 @@ export function createPhone({ storage, tokenStore, connect, newId, clock }) {
       }
       farewells.now();
     } catch {
-      become({ phase: "failed" });
+      state.set({ phase: "failed" });
     }
   }
 
@@ -105,7 +103,7 @@ export function createPhone({ storage, tokenStore, connect, newId, clock }) {
     if (answer.mfaRequired) return answer;
     const { user, token } = answer;
     await inTurn(async () => {
-      await current.dock?.stop();
+      await state.get().dock?.stop();
       tokens = { ...withSessionEnded(), userId: user.id, token };
       // A full phone must still let its user in, to send what is waiting and make room.
       await storage.setItem(profileKey(user.id), JSON.stringify(user)).catch(() => {});
@@ -117,7 +115,7 @@ export function createPhone({ storage, tokenStore, connect, newId, clock }) {
   }
 
   async function signOut() {
-    const { dock } = current;
+    const { dock } = state.get();
     if (!dock) return;
     await saveTokens(withSessionEnded());
     await dock.stop();
@@ -136,11 +134,11 @@ export function createPhone({ storage, tokenStore, connect, newId, clock }) {
     signOut: () => inTurn(signOut),
 
     /** The signal may have returned, or the app has come forward. */
-    wake: () => Promise.all([current.dock?.sync(), farewells.now()]),
+    wake: () => Promise.all([state.get().dock?.sync(), farewells.now()]),
 
     stop() {
       farewells.stop();
-      return inTurn(() => current.dock?.stop());
+      return inTurn(() => state.get().dock?.stop());
     },
   };
 }

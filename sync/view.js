@@ -23,3 +23,13 @@ export function createView(compute) {
 /** `previous` if `next` has the same fields, so that nothing re-renders for it. */
 export const keepIfSame = (previous, next) =>
   previous && Object.keys(next).every((field) => previous[field] === next[field]) ? previous : next;
+
+/** A view of a value that is simply set. */
+export function createCell(value) {
+  const view = createView(() => value);
+  function set(next) {
+    value = next;
+    view.invalidate();
+  }
+  return { get: view.get, subscribe: view.subscribe, set };
+}

@@ -33,7 +33,7 @@ export default function QueueScreen({ navigation }) {
     closeSheet();
     // Where several open bookings list the carton, the receiver chooses among them.
     search.replace(bookings.length > 1 ? read : "");
-    if (bookings.length === 1) open(bookings[0].id, true);
+    if (bookings.length === 1) open(bookings[0].id, bookings[0].status === "open");
   });
   useGun(finder.find);
 

@@ -29,14 +29,14 @@ const FILTERS = {
 };
 
 export default function ExpectedTab({ navigation, route }) {
-  const { state, result, actions } = useContext(ReceiveContext);
+  const { state, reads } = useContext(ReceiveContext);
   const { counts, listings } = state;
   const { filter } = route.params;
 
   function renderCode(code) {
     const scan = listings.scanOfCarton(code);
     return scan ? (
-      <ScanRow {...scan} refusal={null} onUndo={actions.undo} />
+      <ScanRow {...scan} refusal={null} onUndo={reads.undo} />
     ) : (
       <ShortRow tagged code={code} />
     );
@@ -69,7 +69,7 @@ export default function ExpectedTab({ navigation, route }) {
         renderCode={renderCode}
         empty={<StateMessage {...FILTERS[filter].empty} />}
       />
-      <ResultBanner result={result} actions={actions} />
+      <ResultBanner reads={reads} />
     </>
   );
 }

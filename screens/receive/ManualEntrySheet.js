@@ -20,7 +20,7 @@ const errorOf = ({ kind, reason, hint }) =>
     ? `Invalid: ${reason.toLowerCase()}`
     : [reason, hint].filter(Boolean).join(". ");
 
-export default function ManualEntrySheet({ receiving, listings, actions, onClose }) {
+export default function ManualEntrySheet({ receiving, listings, reads, onClose }) {
   const field = useSharedField({ onRead: takeQuickText, onSubmit: submit });
   const signal = useSignal();
   const [letters, setLetters] = useState(false);
@@ -35,7 +35,7 @@ export default function ManualEntrySheet({ receiving, listings, actions, onClose
       setRefusal(result);
       signal("invalid");
     } else {
-      actions.present(result);
+      reads.present(result);
       onClose();
     }
   }
@@ -44,7 +44,7 @@ export default function ManualEntrySheet({ receiving, listings, actions, onClose
   function takeQuickText(read, rest) {
     if (!rest && !read.startsWith("]")) return submit(read);
     onClose();
-    return actions.fromGun(read);
+    return reads.fromGun(read);
   }
 
   return (
@@ -82,7 +82,7 @@ export default function ManualEntrySheet({ receiving, listings, actions, onClose
           kind="outline"
           small
           label="Count as over"
-          onPress={() => actions.countAsOver(refused).then(onClose)}
+          onPress={() => reads.countAsOver(refused).then(onClose)}
         />
       )}
       <Suggestions codes={listings.shortCartonsEnding(field.text)} onPick={submit} />

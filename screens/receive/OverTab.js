@@ -6,7 +6,7 @@ import ResultBanner from "./ResultBanner.js";
 import ScanRow from "./ScanRow.js";
 
 export default function OverTab() {
-  const { state, result, actions } = useContext(ReceiveContext);
+  const { state, reads } = useContext(ReceiveContext);
   const { listings } = state;
   return (
     <>
@@ -17,8 +17,8 @@ export default function OverTab() {
             {...listings.scanOfCarton(code)}
             refusal={null}
             homeRef={listings.homeOf(code)?.reference}
-            onUndo={actions.undo}
-            onMove={actions.move}
+            onUndo={reads.undo}
+            onMove={reads.move}
           />
         )}
         empty={
@@ -30,7 +30,7 @@ export default function OverTab() {
           />
         }
       />
-      <ResultBanner result={result} actions={actions} />
+      <ResultBanner reads={reads} />
     </>
   );
 }

@@ -16,20 +16,21 @@ import { ReceiveContext } from "./ReceiveContext.js";
 import ReceiveTabs from "./ReceiveTabs.js";
 import RejectionsNotice from "./RejectionsNotice.js";
 import RejectionsSheet from "./RejectionsSheet.js";
+import ResultBanner from "./ResultBanner.js";
 import ScannerSheet from "./ScannerSheet.js";
 
 export default function ReceiveScreen({ navigation, route }) {
   const { bookingId, byScan } = route.params;
   const { receiving, state } = useReceiving(bookingId);
-  const { result, actions } = useReads(receiving);
+  const reads = useReads(receiving);
   const [sheet, setSheet] = useState(null);
   const { phase, booking, counts, listings } = state;
   const isOpen = booking.status === "open";
   useScreenAwake(isOpen);
 
   useEffect(() => {
-    if (byScan) actions.present({ kind: "opened" });
-  }, [byScan, actions]);
+    if (byScan) reads.present({ kind: "opened" });
+  }, [byScan, reads]);
 
   const closeSheet = () => setSheet(null);
   const sheets = {
@@ -37,11 +38,11 @@ export default function ReceiveScreen({ navigation, route }) {
       <ManualEntrySheet
         receiving={receiving}
         listings={listings}
-        actions={actions}
+        reads={reads}
         onClose={closeSheet}
       />
     ),
-    rejections: <RejectionsSheet listings={listings} actions={actions} onClose={closeSheet} />,
+    rejections: <RejectionsSheet listings={listings} reads={reads} onClose={closeSheet} />,
     scanner: <ScannerSheet onClose={closeSheet} />,
   };
 
@@ -69,7 +70,7 @@ export default function ReceiveScreen({ navigation, route }) {
         />
       )}
       {phase === "ready" ? (
-        <ReceiveContext value={{ state, result, actions, covered: Boolean(sheets[sheet]) }}>
+        <ReceiveContext value={{ state, reads, covered: Boolean(sheets[sheet]) }}>
           <Counters counts={counts} />
           <ReceiveTabs />
           {isOpen ? (
@@ -85,7 +86,10 @@ export default function ReceiveScreen({ navigation, route }) {
           )}
         </ReceiveContext>
       ) : (
-        <NotReady phase={phase} onRetry={receiving.retry} />
+        <>
+          <NotReady phase={phase} onRetry={receiving.retry} />
+          <ResultBanner reads={reads} />
+        </>
       )}
     </Screen>
   );

@@ -27,7 +27,7 @@ const RecentRows = memo(function RecentRows({ state, onUndo }) {
   );
 });
 
-export default function RecentScans({ state, actions }) {
+export default function RecentScans({ state, reads }) {
   // The banner and the counters are drawn first; the list follows when there is time.
   const settled = useDeferredValue(state);
   return (
@@ -39,7 +39,7 @@ export default function RecentScans({ state, actions }) {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.rows}
       >
-        <RecentRows state={settled} onUndo={actions.undo} />
+        <RecentRows state={settled} onUndo={reads.undo} />
       </ScrollView>
     </Card>
   );

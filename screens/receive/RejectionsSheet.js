@@ -19,10 +19,10 @@ function consequenceOf({ kind, error, kept, late, countsNow }) {
   return error === "duplicate" ? "There is nothing to do." : "It is not counted: tell the office.";
 }
 
-export default function RejectionsSheet({ listings, actions, onClose }) {
+export default function RejectionsSheet({ listings, reads, onClose }) {
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const rejections = listings.rejections();
-  const acknowledge = () => actions.acknowledge(rejections.map(({ id }) => id)).then(onClose);
+  const acknowledge = () => reads.acknowledge(rejections.map(({ id }) => id)).then(onClose);
 
   return (
     <Sheet title="From the server" onClose={onClose}>
@@ -49,7 +49,7 @@ export default function RejectionsSheet({ listings, actions, onClose }) {
                   kind="plain"
                   icon="arrow-undo-outline"
                   label={`Undo ${code}`}
-                  onPress={() => actions.undo(id, code)}
+                  onPress={() => reads.undo(id, code)}
                 />
               )}
             </CartonRow>

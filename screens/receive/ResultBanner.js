@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import CartonCode from "../../components/CartonCode.js";
 import Icon from "../../components/Icon.js";
@@ -5,10 +6,13 @@ import PillButton from "../../components/PillButton.js";
 import RoundButton from "../../components/RoundButton.js";
 import Text from "../../components/Text.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { useView } from "../../hooks/useView.js";
 import { radius, space, tones } from "../../theme/index.js";
 import { wordsOfResult } from "./results.js";
 
-function Banner({ result, actions, attached }) {
+const READY = { kind: "ready" };
+
+function Banner({ result, reads, attached }) {
   const { tone, icon, title, aside, detail } = wordsOfResult(result);
   const { fill, onFill } = tones[tone];
   const doubtful = result.kind === "doubtful";
@@ -46,7 +50,7 @@ function Banner({ result, actions, attached }) {
             icon="close"
             color={onFill}
             label="Dismiss"
-            onPress={actions.dismiss}
+            onPress={reads.dismiss}
           />
         )}
       </View>
@@ -56,17 +60,20 @@ function Banner({ result, actions, attached }) {
           small
           label="Count as over"
           focusable={false}
-          onPress={() => actions.countAsOver(result)}
+          onPress={() => reads.countAsOver(result)}
         />
       )}
     </View>
   );
 }
 
-/** `attached` is for the foot of the viewfinder, which rounds its corners. */
-export default function ResultBanner(props) {
-  return props.result && <Banner {...props} />;
+/** The latest result. One that is `attached` to the viewfinder keeps its place while there is none. */
+function ResultBanner({ reads, attached }) {
+  const result = useView(reads.result) ?? (attached && READY);
+  return result ? <Banner result={result} reads={reads} attached={attached} /> : null;
 }
+
+export default memo(ResultBanner);
 
 const styles = StyleSheet.create({
   banner: {

@@ -8,24 +8,22 @@ import { ReceiveContext } from "./ReceiveContext.js";
 import RecentScans from "./RecentScans.js";
 import ResultBanner from "./ResultBanner.js";
 
-const READY = { kind: "ready" };
-
 export default function ScanTab() {
-  const { state, result, actions, covered } = useContext(ReceiveContext);
+  const { state, reads, covered } = useContext(ReceiveContext);
   const symbologies = useMemo(() => symbologiesFor([...state.expected]), [state.expected]);
-  const onRead = useLatest((read) => actions.fromCamera(read, { paused: covered }));
+  const onRead = useLatest((read) => reads.fromCamera(read, { paused: covered }));
 
   return (
     <>
       {state.booking.status === "open" ? (
         <View style={styles.lens}>
           <Viewfinder symbologies={symbologies} onRead={onRead} />
-          <ResultBanner attached result={result ?? READY} actions={actions} />
+          <ResultBanner attached reads={reads} />
         </View>
       ) : (
-        result?.kind !== "opened" && <ResultBanner result={result} actions={actions} />
+        <ResultBanner reads={reads} />
       )}
-      <RecentScans state={state} actions={actions} />
+      <RecentScans state={state} reads={reads} />
     </>
   );
 }

@@ -20,8 +20,8 @@ import ResultBanner from "./ResultBanner.js";
 
 export default function SummaryScreen({ navigation, route }) {
   const { receiving, state } = useReceiving(route.params.bookingId);
-  const { result, actions } = useReads(receiving);
-  const note = useNoteDraft(route.params.bookingId, actions.fromGun);
+  const reads = useReads(receiving);
+  const note = useNoteDraft(route.params.bookingId, reads.fromGun);
   const [step, setStep] = useState("review");
   const { phase, booking, counts, listings } = state;
   const closedByOthers = booking.status !== "open" && step !== "closing";
@@ -30,7 +30,7 @@ export default function SummaryScreen({ navigation, route }) {
     setStep("closing");
     const closed = await receiving
       .close(note.text)
-      .catch(() => actions.present({ kind: "notSaved" }));
+      .catch(() => reads.present({ kind: "notSaved" }));
     if (!closed) return setStep("review");
     note.discard();
     return navigation.popToTop();
@@ -60,7 +60,7 @@ export default function SummaryScreen({ navigation, route }) {
             <Counters counts={counts} />
             {closedByOthers ? <ReadOnlyNotice booking={booking} /> : <CrewNotice state={state} />}
           </Discrepancies>
-          <ResultBanner result={result} actions={actions} />
+          <ResultBanner reads={reads} />
           <Field
             label="Note (optional)"
             aside={`${Array.from(note.text).length}/${LIMITS.noteLength}`}

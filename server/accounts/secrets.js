@@ -1,11 +1,11 @@
-import { createCipheriv, createDecipheriv, createHash, createHmac, randomBytes } from "node:crypto";
+import { createCipheriv, createDecipheriv, createHmac, hash, randomBytes } from "node:crypto";
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
 export const newToken = (prefix = "") => prefix + randomBytes(32).toString("base64url");
 
-export const hashToken = (token) => createHash("sha256").update(token).digest("hex");
+export const hashToken = (token) => hash("sha256", token);
 
 /** Six digits are too few for a plain hash: without the key, a stolen table can't be searched. */
 export const hashCode = (secretKey, salt, code) =>

@@ -1,12 +1,13 @@
-import DataLoader from "dataloader";
+import { gathering } from "../database/gather.js";
 import { Refusal } from "../refusal.js";
 import { hashToken, newToken } from "./secrets.js";
 
 const DAY_MS = 86400000;
-const TOUCH_MS = 60000;
+// Use is noted at most this often, as a share of the idle time: every two minutes of 14 days.
+const TOUCH_SHARE = 0.0001;
 
-export const idleSince = ({ clock, settings }) =>
-  new Date(clock.now() - settings.sessionIdleDays * DAY_MS);
+export const idleSince = ({ clock, settings }, share = 1) =>
+  new Date(clock.now() - settings.sessionIdleDays * DAY_MS * share);
 
 export const wrongCredentials = () =>
   new Refusal(401, "wrong_credentials", "E-mail or password is incorrect");
@@ -29,11 +30,11 @@ export async function findSessions(services, tokens) {
   const hashes = tokens.map(hashToken);
   const { rows } = await services.pool.query({
     name: "find sessions",
-    text: `select token_hash as "tokenHash", last_used_at as "lastUsedAt",
+    text: `select token_hash as "tokenHash", last_used_at < $3 as "needsTouch",
              u.id, u.company_id as "companyId", u.display_name as "displayName"
            from sessions join users u on u.id = user_id
            where token_hash = any($1) and last_used_at > $2 and not u.disabled`,
-    values: [hashes, idleSince(services)],
+    values: [hashes, idleSince(services), idleSince(services, TOUCH_SHARE)],
   });
   const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
   return hashes.map((hash) => byHash.get(hash) ?? null);
@@ -41,22 +42,19 @@ export async function findSessions(services, tokens) {
 
 /** Finds a token's user and keeps the session alive. Requests that arrive together share a query. */
 export function createSessionFinder(services) {
-  const touchMs = Math.min(TOUCH_MS, (services.settings.sessionIdleDays * DAY_MS) / 10);
   async function findAndTouch(tokens) {
     const sessions = await findSessions(services, tokens);
-    const now = services.clock.now();
-    const due = sessions.filter((session) => session && now - session.lastUsedAt > touchMs);
+    const due = sessions.filter((session) => session?.needsTouch);
     if (due.length > 0) {
       await services.pool.query(
         `update sessions set last_used_at = $1 where token_hash in
            (select token_hash from sessions where token_hash = any($2) for update skip locked)`,
-        [now, due.map((session) => session.tokenHash)],
+        [services.clock.now(), due.map((session) => session.tokenHash)],
       );
     }
     return sessions;
   }
-  const loader = new DataLoader(findAndTouch, { cache: false, batchScheduleFn: setImmediate });
-  return (token) => loader.load(token);
+  return gathering(findAndTouch);
 }
 
 export async function endSession({ pool }, token) {

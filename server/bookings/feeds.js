@@ -1,4 +1,5 @@
-import { columnsOf, snapshot } from "../database/transaction.js";
+import { columnsOf } from "../database/columns.js";
+import { snapshot } from "../database/transaction.js";
 import { SCAN } from "../receiving/scanRows.js";
 import { BOOKING } from "./rows.js";
 

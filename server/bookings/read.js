@@ -3,7 +3,8 @@ import { keptReceives } from "../receiving/receiveRows.js";
 import { countedScans } from "../receiving/scanRows.js";
 import { AT_DOCK, BOOKING, EXPECTED_CODES, atDockValues, bookingNotFound } from "./rows.js";
 
-const WITH_CODES = `select ${BOOKING}, ${EXPECTED_CODES} as "expectedCodes" from bookings b`;
+const DATED = `${BOOKING}, b.updated_at as "updatedAt"`;
+const WITH_CODES = `select ${DATED}, ${EXPECTED_CODES} as "expectedCodes" from bookings b`;
 
 export const listAtDock = ({ pool, clock }, companyId) =>
   snapshot(pool, async (db) => {
@@ -16,7 +17,7 @@ export const listAtDock = ({ pool, clock }, companyId) =>
 
 export async function listBookings({ pool }, companyId, { status, after = "", limit }) {
   const { rows } = await pool.query(
-    `select ${BOOKING} from bookings b
+    `select ${DATED} from bookings b
      where company_id = $1 and reference > $2 and status = coalesce($3, status)
      order by reference limit $4`,
     [companyId, after, status, limit],

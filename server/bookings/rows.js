@@ -1,13 +1,14 @@
 import { subHours } from "date-fns/subHours";
+import { columnsOf } from "../database/columns.js";
 import { Refusal } from "../refusal.js";
 
 export const BOOKING = `b.id, b.reference, b.order_number as "orderNumber", b.etd, b.reviewed,
-  b.company_id as "companyId", b.status, b.opening, b.version, b.updated_at as "updatedAt",
+  b.company_id as "companyId", b.status, b.opening, b.version,
   b.epoch, b.list_version as "listVersion", b.scan_version as "scanVersion",
   b.expected_count as "expectedCount", b.scanned_count as "scannedCount"`;
 
 export const EXPECTED_CODES = `(select coalesce(json_agg(code order by position), '[]')
-  from expected_cartons where booking_id = b.id and not removed)`;
+  from expected_cartons where booking_id = b.id and version > 0 and not removed)`;
 
 /** The dock's queue: open bookings, and closed ones for a day. Takes `atDockValues` as $1 and $2. */
 export const AT_DOCK = `b.company_id = $1 and coalesce(b.ended_at, 'infinity') > $2
@@ -57,16 +58,22 @@ const STORED = [
   ["scannedCount", "scanned_count", "integer"],
 ];
 
+const FIELDS = ["id", ...STORED.map(([field]) => field)];
+
 const STORE = `update bookings b
-  set ${STORED.map(([field, column]) => `${column} = n."${field}"`)},
-    version = b.version + 1, updated_at = $2,
-    ended_at = case when n.status <> 'open' then coalesce(b.ended_at, $2) end
-  from json_to_recordset($1) n(id uuid, ${STORED.map(([field, , type]) => `"${field}" ${type}`)})
-  where b.id = n.id and b.id = any($3)`;
+  set ${STORED.map(([, column]) => `${column} = n.${column}`)},
+    version = b.version + 1, updated_at = $1,
+    ended_at = case when n.status <> 'open' then coalesce(b.ended_at, $1) end
+  from unnest($2::uuid[], ${STORED.map(([, , type], at) => `$${at + 3}::${type}[]`)})
+    n(id, ${STORED.map(([, column]) => column)})
+  where b.id = n.id`;
 
 /** Writes back locked bookings that were changed in memory, each with a new version. */
 export async function storeBookings(db, bookings, now) {
   if (bookings.length === 0) return;
-  const values = [JSON.stringify(bookings), now, bookings.map(({ id }) => id)];
-  await db.query({ name: "store bookings", text: STORE, values });
+  await db.query({
+    name: "store bookings",
+    text: STORE,
+    values: [now, ...columnsOf(bookings, ...FIELDS)],
+  });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { canonicalCode, codeProblem } from "@tallybay/rules";
-import { columnsOf } from "../database/transaction.js";
+import { columnsOf } from "../database/columns.js";
 import { checkedName } from "../names.js";
 import { Refusal, invalid } from "../refusal.js";
 import { admitLateScans } from "../receiving/scanRows.js";
@@ -47,7 +47,7 @@ async function listedCartons(db, bookings) {
   const lists = new Map(bookings.map(({ id }) => [id, new Map()]));
   const { rows } = await db.query(
     `select booking_id as "bookingId", code, position, version from expected_cartons
-     where booking_id = any($1) and not removed`,
+     where booking_id = any($1) and version > 0 and not removed`,
     [[...lists.keys()]],
   );
   for (const row of rows) lists.get(row.bookingId).set(row.code, row);

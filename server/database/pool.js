@@ -24,6 +24,8 @@ export async function openPool(databaseUrl) {
     max: 12,
     connectionTimeoutMillis: 10000,
     keepAlive: true,
+    // Statements that are sent together share a round trip, and still run in order.
+    pipeline: true,
   });
   // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
   pool.on("error", () => {});

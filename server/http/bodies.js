@@ -16,13 +16,14 @@ export function acceptBodies(app) {
 
   // Phones can't say Content-Encoding: React Native on Android drops it from a binary body.
   app.addContentTypeParser("application/gzip", { parseAs: "buffer" }, async (request, body) => {
-    const json = await unzip(body, { maxOutputLength: request.routeOptions.bodyLimit }).catch(
-      (error) => {
-        throw error.code === "ERR_BUFFER_TOO_LARGE"
-          ? new Refusal(413, "too_large", "Request body is too large.")
-          : invalid("The body is not gzipped JSON.");
-      },
-    );
+    const json = await unzip(body, {
+      chunkSize: 128 * 1024,
+      maxOutputLength: request.routeOptions.bodyLimit,
+    }).catch((error) => {
+      throw error.code === "ERR_BUFFER_TOO_LARGE"
+        ? new Refusal(413, "too_large", "Request body is too large.")
+        : invalid("The body is not gzipped JSON.");
+    });
     return parseJson(request, json.toString());
   });
 }

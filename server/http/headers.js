@@ -1,26 +1,15 @@
-import helmet from "@fastify/helmet";
+const HEADERS = {
+  // Phones tell our answers from a Wi-Fi login page's or a proxy's by this header.
+  "tallybay-api": "1",
+  "cache-control": "no-store",
+  "content-security-policy":
+    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+  "referrer-policy": "no-referrer",
+  "strict-transport-security": "max-age=31536000",
+  "x-content-type-options": "nosniff",
+};
 
-export async function setHeaders(app) {
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'none'"],
-        styleSrc: ["'unsafe-inline'"],
-        imgSrc: ["data:"],
-        formAction: ["'self'"],
-        baseUri: ["'none'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
-  app.addHook("onRequest", (request, reply, done) => {
-    reply.headers({
-      // Phones tell our answers from a Wi-Fi login page's or a proxy's by this header.
-      "tallybay-api": "1",
-      "cache-control": "no-store",
-      "x-request-id": request.id,
-    });
-    done();
-  });
+export function setHeaders(request, reply, done) {
+  reply.headers(HEADERS).header("x-request-id", request.id);
+  done();
 }

@@ -45,7 +45,10 @@ create table expected_cartons (
   primary key (code, company_id, booking_id)
 );
 
-create index expected_cartons_feed on expected_cartons (booking_id, version);
+-- The condition on the two feed indexes keeps them to queries that compare versions. With stale
+-- statistics the planner would otherwise look a code up by walking all of its booking.
+create index expected_cartons_feed on expected_cartons (booking_id, version)
+  where version is not null;
 
 create table scans (
   id uuid not null,
@@ -72,7 +75,7 @@ create table scans (
 );
 
 create unique index scans_count_once on scans (booking_id, code) where state = 'counted';
-create index scans_feed on scans (booking_id, version);
+create index scans_feed on scans (booking_id, version) where version is not null;
 create index scans_duplicates on scans (booking_id, code) where state = 'duplicate';
 create index scans_overs on scans (booking_id) where state = 'counted' and result <> 'matched';
 

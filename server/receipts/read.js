@@ -1,5 +1,6 @@
 import { summarise } from "@tallybay/rules";
-import { columnsOf, snapshot } from "../database/transaction.js";
+import { columnsOf } from "../database/columns.js";
+import { snapshot } from "../database/transaction.js";
 import { RECEIVE } from "../receiving/receiveRows.js";
 import { tallyFields } from "../receiving/schemas.js";
 

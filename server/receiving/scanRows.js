@@ -1,4 +1,4 @@
-import { columnsOf } from "../database/transaction.js";
+import { columnsOf } from "../database/columns.js";
 
 export const SCAN = `s.id, s.booking_id as "bookingId", s.code, s.raw_value as "rawValue", s.source,
   s.scanned_at as "scannedAt", s.user_id as "userId",
@@ -43,9 +43,10 @@ export async function restateScans(db, bookings, changes) {
 
 /** Makes the scans that arrived while a booking was closed or withdrawn count like any other. */
 export async function admitLateScans(db, booking) {
-  const { rows } = await db.query(`select ${SCAN} from scans s where booking_id = $1 and late`, [
-    booking.id,
-  ]);
+  const { rows } = await db.query(
+    `select ${SCAN} from scans s where booking_id = $1 and version > 0 and late`,
+    [booking.id],
+  );
   const changes = rows.map((scan) => [scan, { late: false }]);
   await restateScans(db, new Map([[booking.id, booking]]), changes);
 }

@@ -1,7 +1,8 @@
 import { canonicalCode, classify, cleanText, codeProblem } from "@tallybay/rules";
 import { LISTING } from "../bookings/labels.js";
 import { bookingNotFound, lockBookings, storeBookings } from "../bookings/rows.js";
-import { columnsOf, transaction } from "../database/transaction.js";
+import { columnsOf } from "../database/columns.js";
+import { transaction } from "../database/transaction.js";
 import { recordLateScans } from "../receipts/record.js";
 import { endingOf } from "./receiveRows.js";
 import { SCAN, nextStanding } from "./scanRows.js";
@@ -57,14 +58,13 @@ async function insert(db, companyId, scans, now) {
 
 /** The answer follows from where the scan stands now, so a repeat needs no memory of the first. */
 function answerFor({ state, late, result, otherBookingRef, version }, countedBy, ending) {
-  const standing = { result, otherBookingRef, state, late, version };
+  const standing = { status: 200, result, otherBookingRef, state, late, version };
   if (state === "undone") return refused(409, "scan_undone", "This scan was undone.");
   if (state !== "counted") {
     const reason = `Already scanned${countedBy ? ` by ${countedBy}` : ""}.`;
-    return { ...refused(409, "duplicate", reason), ...standing, countedBy };
+    return { ...standing, ...refused(409, "duplicate", reason), countedBy };
   }
-  if (late) return { ...refused(409, ending.error, `${ending.cause}.`), ...standing };
-  return { status: 200, ...standing };
+  return late ? { ...standing, ...refused(409, ending.error, `${ending.cause}.`) } : standing;
 }
 
 const isSameScan = (known, scan) =>
@@ -72,13 +72,18 @@ const isSameScan = (known, scan) =>
   ["userId", "bookingId", "code"].every((field) => known[field] === scan[field]);
 
 async function judgeAndStore(db, companyId, scans, now) {
-  const bookings = await lockBookings(db, companyId, ...columnsOf(scans, "bookingId"));
+  const bookingIds = scans.map(({ bookingId }) => bookingId);
+  // In this order, so that the look-up sees all that was committed before the locks were won.
+  const [bookings, facts] = await Promise.all([
+    lockBookings(db, companyId, bookingIds),
+    lookUp(db, companyId, scans),
+  ]);
   const intakes = new Map();
   for (const booking of bookings.values()) {
     const ending = await endingOf(db, booking);
     intakes.set(booking.id, { booking, ending, added: [], countedBy: new Map() });
   }
-  const facts = await lookUp(db, companyId, scans);
+
   const added = new Map();
 
   const answers = scans.map((scan, at) => {
@@ -94,21 +99,24 @@ async function judgeAndStore(db, companyId, scans, now) {
       return refused(409, "id_conflict", "Another scan already has this id.");
     }
 
-    const stored = nextStanding(intake.booking, null, {
-      ...scan,
-      ...classify(facts[at].expected, facts[at].listedOn),
-      state: countedBy ? "duplicate" : "counted",
-      late: intake.ending !== null,
-    });
+    Object.assign(scan, classify(facts[at].expected, facts[at].listedOn));
+    scan.state = countedBy ? "duplicate" : "counted";
+    scan.late = intake.ending !== null;
     if (!countedBy) intake.countedBy.set(scan.code, scan.scannedBy);
-    intake.added.push(stored);
-    added.set(scan.id, stored);
-    return answerFor(stored, countedBy, intake.ending);
+    intake.added.push(nextStanding(intake.booking, null, scan));
+    added.set(scan.id, scan);
+    return answerFor(scan, countedBy, intake.ending);
   });
 
   const changed = [...intakes.values()].filter((intake) => intake.added.length > 0);
-  if (changed.length > 0) await insert(db, companyId, [...added.values()], now);
-  await storeBookings(db, ...columnsOf(changed, "booking"), now);
+  await Promise.all([
+    added.size > 0 && insert(db, companyId, [...added.values()], now),
+    storeBookings(
+      db,
+      changed.map(({ booking }) => booking),
+      now,
+    ),
+  ]);
   for (const intake of changed) {
     if (intake.booking.status === "closed")
       await recordLateScans(db, intake.booking, intake.added, now);

@@ -1,15 +1,17 @@
-import DataLoader from "dataloader";
+import { gathering } from "../database/gather.js";
 import { takeScans } from "./scans.js";
 
 /** Takes one scan. A company's scans that arrive together share a transaction and its commit. */
 export function createSingleScanTaker(services) {
-  const loaders = new Map();
+  const takers = new Map();
   return (user, scan) => {
     const { companyId } = user;
-    if (!loaders.has(companyId)) {
-      const take = (sent) => takeScans(services, companyId, sent);
-      loaders.set(companyId, new DataLoader(take, { cache: false, batchScheduleFn: setImmediate }));
+    if (!takers.has(companyId)) {
+      takers.set(
+        companyId,
+        gathering((sent) => takeScans(services, companyId, sent)),
+      );
     }
-    return loaders.get(companyId).load({ user, scan });
+    return takers.get(companyId)({ user, scan });
   };
 }

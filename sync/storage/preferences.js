@@ -1,16 +1,12 @@
-import { createView } from "../sync/view.js";
+import { createCell } from "../view.js";
 
 const KEY = "v1:preferences";
 const DEFAULTS = { sound: true, cameraOn: true, twoD: false, zoomStep: 0 };
 
 /** How this phone scans, whoever is signed in. */
 export function createPreferences(storage) {
-  let values = DEFAULTS;
-  const view = createView(() => values);
-  function take(changes) {
-    values = { ...values, ...changes };
-    view.invalidate();
-  }
+  const view = createCell(DEFAULTS);
+  const take = (changes) => view.set({ ...view.get(), ...changes });
   // Where storage fails, the defaults or the change still hold until the app is closed.
   return {
     view,
@@ -21,7 +17,7 @@ export function createPreferences(storage) {
         .then(take, () => {}),
     change(changes) {
       take(changes);
-      storage.setItem(KEY, JSON.stringify(values)).catch(() => {});
+      storage.setItem(KEY, JSON.stringify(view.get())).catch(() => {});
     },
   };
 }
