@@ -22,10 +22,10 @@ stored one of that reference. A file goes in whole or not at all.`;
 
 function reportProgress() {
   let due = Date.now() + PROGRESS_MS;
-  return (done, total) => {
+  return (done, total, what) => {
     if (Date.now() < due) return;
     due = Date.now() + PROGRESS_MS;
-    console.error(`${done} of ${total} bookings…`);
+    console.error(`${done} of ${total} ${what}…`);
   };
 }
 
@@ -33,7 +33,12 @@ async function importFile(services, companyId, file, { encoding, dates, dryRun }
   const onProgress = reportProgress();
   // npm runs a script in the project's folder, and keeps the caller's in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? "", file);
-  const bookings = await readPackingList(path, { encoding, dates, today: services.clock.now() });
+  const bookings = await readPackingList(path, {
+    encoding,
+    dates,
+    onProgress,
+    today: services.clock.now(),
+  });
   return { bookings: await saveBookings(services, companyId, bookings, { dryRun, onProgress }) };
 }
 

@@ -141,7 +141,7 @@ export async function saveBookings(services, companyId, bookings, { dryRun, onPr
       const plans = step.map((wanted, at) => planSave(wanted, rows[at], lists.get(rows[at]?.id)));
       if (!dryRun) changed.push(...(await applyPlans(db, companyId, plans, now)));
       reports.push(...plans.map(({ report }) => report));
-      onProgress?.(reports.length, bookings.length);
+      onProgress?.(reports.length, bookings.length, "bookings done");
     }
     return changed;
   });

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from "node:events";
 import { Logger, run } from "graphile-worker";
 import { clearExpired } from "../accounts/expiry.js";
 import { mailCode } from "../accounts/challenges.js";
@@ -17,7 +18,11 @@ export function runJobs(app, services) {
     if (level === "error" || level === "warning") app.log.warn(message);
   });
   keepRunning(app, "the job runner", async () => {
+    const events = new EventEmitter();
+    // A runner whose first query fails keeps that failure for good, so any such error restarts it.
+    const failed = once(events, "worker:getJob:error");
     const runner = await run({
+      events,
       pgPool: services.pool,
       taskList,
       logger,
@@ -25,6 +30,8 @@ export function runJobs(app, services) {
       noHandleSignals: true,
       crontab: "17 * * * * clearExpired",
     });
-    return { ended: runner.promise, stop: () => runner.stop() };
+    let stopping;
+    const stop = () => (stopping ??= runner.stop());
+    return { ended: Promise.race([runner.promise, failed.then(stop)]), stop };
   });
 }

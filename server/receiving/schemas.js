@@ -46,6 +46,8 @@ export const crewScan = object({
   bookingId: uuid,
   rawValue: string,
   source,
+  syncState: { ...oneOf("synced"), default: "synced" },
+  deleted: { ...flag, default: false },
 });
 
 export const feedScan = object({ ...scanFields, ...standingFields });

@@ -4,10 +4,9 @@ import { cartonRows } from "./cartonRows.js";
 import { readCsv } from "./csv.js";
 import { groupIntoBookings } from "./grouping.js";
 import { findHeader } from "./header.js";
-import { createProblems, fileRefusal } from "./problems.js";
+import { createProblems, fileRefusal, refuseTooManyRows } from "./problems.js";
 import { readXlsx } from "./xlsx.js";
 
-const MOST_ROWS = 500000;
 const MOST_MB = 200;
 
 async function readSheets(path, encoding) {
@@ -40,21 +39,23 @@ function sheetsWithHeaders(sheets) {
 }
 
 /** Reads a CSV or XLSX packing list into bookings, or refuses all of it. */
-export async function readPackingList(path, { encoding = "utf-8", dates, today }) {
+export async function readPackingList(path, { encoding = "utf-8", dates, today, onProgress }) {
   const sheets = sheetsWithHeaders(await readSheets(path, encoding));
 
   let rowCount = 0;
   for (const { rows, header } of sheets) {
     rowCount += rows.filter((cells, at) => at > header.index && cells.some(Boolean)).length;
   }
-  if (rowCount > MOST_ROWS) {
-    throw fileRefusal(`The file has more than ${MOST_ROWS.toLocaleString("en")} rows. Split it.`);
-  }
+  refuseTooManyRows(rowCount);
 
   const problems = createProblems();
   function* allRows() {
+    let checked = 0;
     for (const sheet of sheets) {
-      yield* cartonRows(sheet, { encoding, problems, namesSheets: sheets.length > 1 });
+      for (const row of cartonRows(sheet, { encoding, problems, namesSheets: sheets.length > 1 })) {
+        onProgress?.((checked += 1), rowCount, "rows checked");
+        yield row;
+      }
     }
   }
   const bookings = groupIntoBookings(allRows(), { dates, today }, problems);

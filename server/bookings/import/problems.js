@@ -1,8 +1,14 @@
 import { Refusal } from "../../refusal.js";
 
+const MOST_ROWS = 500000;
 const MOST_SHOWN = 20;
 
 export const fileRefusal = (reason) => new Refusal(400, "invalid_file", reason);
+
+export function refuseTooManyRows(count) {
+  if (count > MOST_ROWS)
+    throw fileRefusal(`The file has more than ${MOST_ROWS.toLocaleString("en")} rows. Split it.`);
+}
 
 /** Gathers what is wrong with a file, so that one run names every row to mend. */
 export function createProblems() {
