@@ -24,6 +24,7 @@ const BROWSER_ONLY_PROPERTIES = [
     property,
     message: "Hermes lacks it.",
   })),
+  { property: "isInternetReachable", message: "It is false wherever the probe is off." },
   { property: "launchScanner", message: "It needs Google Play services." },
 ];
 

@@ -11,10 +11,12 @@ export default function Header({ title, subtitle, onBack, left, right }) {
       </View>
       <View style={styles.titles}>
         <Text
-          variant={title.length > 16 ? "heading" : "title"}
+          variant={title.length > 16 ? "label" : "title"}
           role="heading"
           centred
           numberOfLines={2}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.2}
         >
           {title}
         </Text>

@@ -28,6 +28,7 @@ export default function Sheet({ title, lead, onClose, children }) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}

@@ -8,7 +8,7 @@ export default function Text({ variant = "body", color = colors.text, centred, s
   return (
     <NativeText
       maxFontSizeMultiplier={growthOf(variant)}
-      style={[type[variant], { color }, centred && { textAlign: "center" }, style]}
+      style={[type[variant], { color, minWidth: 0 }, centred && { textAlign: "center" }, style]}
       {...rest}
     />
   );

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
-import { Platform, TextInput } from "react-native";
+import { Keyboard, Platform, TextInput } from "react-native";
 import { createBurstFinder } from "../sync/gunBursts.js";
 import { createGunTyping } from "../sync/gunTyping.js";
 import { clock } from "../utils/clock.js";
@@ -17,11 +17,13 @@ const typing = createGunTyping({
   clear: () => gun.field?.clear(),
 });
 
+const focusedField = () =>
+  Platform.OS === "web"
+    ? TextInput.State.currentlyFocusedField()
+    : TextInput.State.currentlyFocusedInput();
+
 function takeFocus() {
-  const { State } = TextInput;
-  const focused =
-    Platform.OS === "web" ? State.currentlyFocusedField() : State.currentlyFocusedInput();
-  if (!focused) gun.field?.focus();
+  if (!focusedField()) gun.field?.focus();
 }
 
 // After the event, by when another field has the focus if it is getting it.
@@ -55,7 +57,9 @@ export function useGunField() {
 
 function listen(listener) {
   gun.listener = listener;
-  gun.field?.focus();
+  // Moving the focus alone would leave Android's keyboard on the screen.
+  if (focusedField() !== gun.field) Keyboard.dismiss();
+  takeFocus();
   return () => {
     if (gun.listener === listener) gun.listener = null;
   };

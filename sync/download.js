@@ -34,7 +34,8 @@ export function createDownload({
 
   const scanFeeds = {
     head: "scanVersion",
-    isWanted: ({ id, status }) => status === "open" || records.ledgers.has(id),
+    isWanted: ({ id, status }) =>
+      status === "open" || tallies.isWatched(id) || records.ledgers.has(id),
     cursorOf: crewLogs.cursorOf,
     fetch: backend.fetchScans,
     async apply(feed, after) {

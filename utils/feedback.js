@@ -11,7 +11,7 @@ const { Success, Warning, Error: Failure } = Haptics.NotificationFeedbackType;
 
 // Haptics are too faint and too alike through a glove, so the motor adds a pattern of buzzes (in ms).
 const SIGNALS = {
-  matched: { tone: matched, haptic: Success, buzzes: [] },
+  matched: { tone: matched, haptic: Success, buzzes: Platform.OS === "ios" ? [] : [50] },
   invalid: { tone: invalid, haptic: Failure, buzzes: [600] },
   duplicate: { tone: duplicate, haptic: Warning, buzzes: [90, 90] },
   over: { tone: over, haptic: Warning, buzzes: [220, 220, 220] },
@@ -46,6 +46,8 @@ export function prepareFeedback() {
 export function signal(name, { sound }) {
   const { haptic, buzzes } = SIGNALS[name];
   Haptics.notificationAsync(haptic).catch(ignore);
+  // iOS ignores a pattern while the last one is still running.
+  if (Platform.OS === "ios") Vibration.cancel();
   if (buzzes.length > 0) Vibration.vibrate(patternOf(buzzes));
   const player = sound && players?.[name];
   if (player)

@@ -6,9 +6,9 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export function onNetworkChange(listener) {
   let last = null;
-  return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+  return NetInfo.addEventListener(({ type, isConnected }) => {
     // Android also reports every change in signal strength.
-    const now = `${type} ${isConnected} ${isInternetReachable}`;
+    const now = `${type} ${isConnected}`;
     if (last !== null && now !== last) listener();
     last = now;
   });

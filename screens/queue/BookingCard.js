@@ -60,8 +60,9 @@ function BookingCard({ booking, onOpen }) {
   return (
     <Tappable label={name.join(", ")} onPress={() => onOpen(booking.id)}>
       <Card style={styles.card}>
-        <View style={styles.line}>
-          <Text variant="heading" style={styles.grows}>
+        <View style={[styles.line, styles.top]}>
+          {" "}
+          <Text variant="heading" style={styles.reference}>
             {reference}
           </Text>
           <Chip {...review} />
@@ -91,6 +92,8 @@ export default memo(BookingCard);
 const styles = StyleSheet.create({
   card: { gap: 5 },
   line: { alignItems: "center", flexDirection: "row", gap: space.sm },
+  top: { flexWrap: "wrap", justifyContent: "space-between" },
+  reference: { flexShrink: 1 },
   grows: { flex: 1 },
   tags: { flexWrap: "wrap", marginTop: 2 },
 });

@@ -4,7 +4,7 @@ import Card from "../../components/Card.js";
 export const LONG_LIST = {
   initialNumToRender: 10,
   windowSize: 7,
-  keyboardShouldPersistTaps: "handled",
+  keyboardShouldPersistTaps: "always",
   keyExtractor: (code) => code,
   tabIndex: 0,
 };

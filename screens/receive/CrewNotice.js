@@ -2,6 +2,7 @@ import { formatDistanceToNow } from "date-fns/formatDistanceToNow";
 import Notice from "../../components/Notice.js";
 import { useSyncStatus } from "../../hooks/useDock.js";
 import { formatMoment, listOfNames } from "../../utils/format.js";
+import { CREW_GAP } from "./CrewGapNotice.js";
 
 function freshnessOf({ checking, crewAsOf }, { connection, serverProblem }) {
   const unreachable = connection === "offline" || Boolean(serverProblem);
@@ -18,7 +19,7 @@ function freshnessOf({ checking, crewAsOf }, { connection, serverProblem }) {
     icon: "cloud-offline-outline",
     title: crewAsOf
       ? `Offline: the crew's scans are as of ${formatMoment(crewAsOf)}, ${formatDistanceToNow(crewAsOf)} ago`
-      : "This phone lacks some of the crew's scans",
+      : CREW_GAP,
     message: "You can still close. The office gets everyone's scans.",
   };
 }

@@ -36,6 +36,7 @@ export default function Discrepancies({ listings, children }) {
     <SectionList
       {...LONG_LIST}
       sections={sections}
+      keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
       showsVerticalScrollIndicator={false}
       style={styles.list}

@@ -9,6 +9,7 @@ import { useReceiving } from "../../hooks/useReceiving.js";
 import { useScreenAwake } from "../../hooks/useScreenAwake.js";
 import { colors } from "../../theme/index.js";
 import Counters from "./Counters.js";
+import CrewGapNotice from "./CrewGapNotice.js";
 import ManualEntrySheet from "./ManualEntrySheet.js";
 import NotReady from "./NotReady.js";
 import ReadOnlyNotice from "./ReadOnlyNotice.js";
@@ -71,6 +72,7 @@ export default function ReceiveScreen({ navigation, route }) {
       )}
       {phase === "ready" ? (
         <ReceiveContext value={{ state, reads, covered: Boolean(sheets[sheet]) }}>
+          {!state.crewAsOf && <CrewGapNotice />}
           <Counters counts={counts} />
           <ReceiveTabs />
           {isOpen ? (

@@ -46,7 +46,7 @@ export default function RecentScans({ state, reads }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexBasis: 60, flexGrow: 3 },
+  card: { flex: 1, minHeight: 58 },
   rows: { flexGrow: 1 },
   empty: { marginVertical: "auto", padding: space.md },
 });

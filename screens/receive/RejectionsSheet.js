@@ -25,7 +25,7 @@ export default function RejectionsSheet({ listings, reads, onClose }) {
   const acknowledge = () => reads.acknowledge(rejections.map(({ id }) => id)).then(onClose);
 
   return (
-    <Sheet title="From the server" onClose={onClose}>
+    <Sheet title="What the server said" onClose={onClose}>
       <ButtonPair
         left={{ label: "Later", onPress: onClose }}
         right={{ label: "Acknowledge", onPress: acknowledge }}

@@ -28,7 +28,12 @@ function Banner({ result, reads, attached }) {
         {icon && <Icon name={icon} size={28} color={onFill} />}
         <View style={styles.words}>
           <View style={styles.titles}>
-            <Text variant="heading" color={onFill} numberOfLines={2} style={styles.title}>
+            <Text
+              variant={title.length > 28 ? "label" : "heading"}
+              color={onFill}
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </Text>
             {Boolean(aside) && (

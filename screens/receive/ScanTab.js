@@ -1,5 +1,5 @@
 import { useContext, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import Viewfinder from "../../components/viewfinder/Viewfinder.js";
 import { useLatest } from "../../hooks/useLatest.js";
 import { radius } from "../../theme/index.js";
@@ -10,6 +10,7 @@ import ResultBanner from "./ResultBanner.js";
 
 export default function ScanTab() {
   const { state, reads, covered } = useContext(ReceiveContext);
+  const { height } = useWindowDimensions();
   const symbologies = useMemo(() => symbologiesFor([...state.expected]), [state.expected]);
   const onRead = useLatest((read) => reads.fromCamera(read, { paused: covered }));
 
@@ -17,7 +18,9 @@ export default function ScanTab() {
     <>
       {state.booking.status === "open" ? (
         <View style={styles.lens}>
-          <Viewfinder symbologies={symbologies} onRead={onRead} />
+          <View style={[styles.picture, { height: height / 4 }]}>
+            <Viewfinder symbologies={symbologies} onRead={onRead} />
+          </View>
           <ResultBanner attached reads={reads} />
         </View>
       ) : (
@@ -29,12 +32,6 @@ export default function ScanTab() {
 }
 
 const styles = StyleSheet.create({
-  lens: {
-    borderRadius: radius.card,
-    flexBasis: 210,
-    flexGrow: 1,
-    flexShrink: 1,
-    maxHeight: 380,
-    overflow: "hidden",
-  },
+  lens: { borderRadius: radius.card, flexShrink: 1, overflow: "hidden" },
+  picture: { flexShrink: 1 },
 });
