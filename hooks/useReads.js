@@ -8,11 +8,12 @@ import { useSignal } from "./usePreferences.js";
 const SHOWN_MS = 8000;
 const UNTIL_DISMISSED = ["doubtful", "notSaved"];
 
+// Every other result means "not counted", and sounds as Invalid does.
 const SIGNALS = {
   matched: "matched",
   moved: "matched",
   duplicate: "duplicate",
-  opened: "duplicate",
+
   overOtherBooking: "over",
   overUnknown: "over",
 };

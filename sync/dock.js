@@ -1,6 +1,7 @@
 import { CallFailed } from "./backend.js";
 import { createDownload } from "./download.js";
-import { createLookHandler } from "./looks.js";
+import { createLooks } from "./looks.js";
+import { createPruner } from "./pruning.js";
 import { bookingsOfRead, queueRows, searchRows } from "./queueRows.js";
 import { createReceiving } from "./receiving.js";
 import { createRetrier } from "./retrier.js";
@@ -76,27 +77,12 @@ export async function openDock({ user, storage, backend: session, newId, clock, 
     };
   }
 
-  // Bookings with changes that the queue's rows may not show yet.
-  let touched = new Set();
+  const pruner = createPruner(parts);
   function recordsChanged(changed) {
-    for (const { bookingId } of changed) touched.add(bookingId);
+    pruner.spare(changed);
     tallies.recordsChanged(changed);
     onChange();
     if (records.total("waiting") > 0) uploads.request();
-  }
-
-  async function tidy() {
-    const isInUse = (id) =>
-      tallies.isWatched(id) || touched.has(id) || isUnsettled(records.ledgers.get(id));
-    for (const id of tallies.ids()) if (!isInUse(id)) tallies.unload(id);
-    for (const id of new Set([
-      ...records.ledgers.keys(),
-      ...lists.bookingIds(),
-      ...crewLogs.bookingIds(),
-    ])) {
-      if (queue.bookings.has(id) || isInUse(id)) continue;
-      for (const holder of [records, crewLogs, lists]) await holder.forget(id);
-    }
   }
 
   const download = createDownload(parts);
@@ -108,13 +94,9 @@ export async function openDock({ user, storage, backend: session, newId, clock, 
       uploads.now();
       live.reconnect();
     },
-    async task() {
-      touched = new Set();
-      await download();
-      await inTurn(tidy);
-    },
+    task: () => pruner.after(download),
   });
-  const look = createLookHandler({ clock, isWatched: tallies.isWatched, refresh: downloads.now });
+  const looks = createLooks({ clock, isWatched: tallies.isWatched, refresh: downloads.now });
 
   const upload = createUpload(parts);
   const uploads = createRetrier({
@@ -125,7 +107,7 @@ export async function openDock({ user, storage, backend: session, newId, clock, 
       await records.readAllPages();
       const sends = records.total("waiting") > 0;
       await upload();
-      if (sends) look([]);
+      if (sends) looks.look([]);
     },
   });
 
@@ -156,7 +138,7 @@ export async function openDock({ user, storage, backend: session, newId, clock, 
 
   const listsTimer = clock.setTimeout(lists.loadAll, LOAD_LISTS_AFTER_MS);
   const live = session.watch({
-    onLook: look,
+    onLook: looks.look,
     onLinkChange: (linked) => (linked ? sync() : downloads.request()),
   });
   sync();
@@ -175,9 +157,7 @@ export async function openDock({ user, storage, backend: session, newId, clock, 
     async stop() {
       stopped = true;
       clock.clearTimeout(listsTimer);
-      uploads.stop();
-      downloads.stop();
-      live.stop();
+      for (const each of [uploads, downloads, looks, live]) each.stop();
       await inTurn(documents.close);
     },
   };

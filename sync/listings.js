@@ -33,6 +33,7 @@ export function createListings(parts, currentBooking, tally, canUndo) {
       scannedBy: tally.colleagueOf(id),
       pending: syncState === "pending",
       refusal: (!countsNow && refusal) || null,
+      late: Boolean(standing?.late),
       canUndo: canUndo(id),
     };
   }
@@ -70,6 +71,7 @@ export function createListings(parts, currentBooking, tally, canUndo) {
           ...openRejection(record),
           late,
           countsNow,
+          lapsed: standing?.state === "lapsed",
           canUndo: late && canUndo(id),
         };
       });

@@ -21,10 +21,10 @@ export function createPresenter({ clock, read, show }) {
     heldTimer = clock.setTimeout(() => show(result, options), ms);
   }
 
-  function present(result) {
+  function present(result, { silent = false } = {}) {
     clock.clearTimeout(heldTimer);
     cartonAt = clock.now();
-    show(result, { silent: false });
+    show(result, { silent });
   }
 
   /** Tells whether the doubtful read was taken up. */

@@ -30,7 +30,8 @@ export default function ReceiveScreen({ navigation, route }) {
   useScreenAwake(isOpen);
 
   useEffect(() => {
-    if (byScan) reads.present({ kind: "opened" });
+    // In silence: any tone would be taken to mean that the carton is counted.
+    if (byScan) reads.present({ kind: "opened" }, { silent: true });
   }, [byScan, reads]);
 
   const closeSheet = () => setSheet(null);

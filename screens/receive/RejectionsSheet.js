@@ -8,13 +8,14 @@ import CartonRow from "./CartonRow.js";
 
 const ROWS_AT_A_TIME = 25;
 
-function consequenceOf({ kind, error, kept, late, countsNow }) {
+function consequenceOf({ kind, error, kept, late, lapsed, countsNow }) {
   if (kind === "undo") return "Tell the office if it is wrong.";
   if (kind === "receive")
     return kept
       ? "The office has your counts and note anyway."
       : "Close it again, or tell the office.";
   if (countsNow) return "Your scan counts now after all.";
+  if (lapsed) return "That scan was undone since: scan it again if it belongs here.";
   if (late) return "The office has it anyway, as a late scan.";
   return error === "duplicate" ? "There is nothing to do." : "It is not counted: tell the office.";
 }

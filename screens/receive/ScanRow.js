@@ -8,11 +8,13 @@ import { formatMoment } from "../../utils/format.js";
 import CartonRow from "./CartonRow.js";
 import { wordsOfResult } from "./results.js";
 
-function lookOf({ result, otherBookingRef, scannedBy, scannedAt, refusal }) {
+function lookOf({ result, otherBookingRef, scannedBy, scannedAt, refusal, late }) {
   if (refusal?.error === "duplicate")
     return { tone: "info", icon: "people", detail: refusal.reason };
-  if (refusal)
-    return { tone: "danger", icon: "alert-circle", detail: `Rejected: ${refusal.reason}` };
+  if (refusal) {
+    const kept = late ? " The office has it as a late scan." : "";
+    return { tone: "danger", icon: "alert-circle", detail: `Rejected: ${refusal.reason}${kept}` };
+  }
   const { tone, icon, title } = wordsOfResult({ kind: result, otherBookingRef });
   return {
     tone,

@@ -1,5 +1,5 @@
 import { Command } from "commander";
-import { startNewEpoch } from "../bookings/feeds.js";
+import { markRestored } from "../database/restored.js";
 import { exitWithReason } from "../process.js";
 import { companyCommands, keyCommands, userCommands } from "./accountCommands.js";
 import { action } from "./action.js";
@@ -20,7 +20,7 @@ receiptCommands(program);
 program
   .command("restored")
   .description("After restoring a backup: make phones send again what they still hold")
-  .action(action(startNewEpoch));
+  .action(action(markRestored));
 
 await program.parseAsync().catch((error) => {
   // The reader of a pipe, such as head, has had enough.

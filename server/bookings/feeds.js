@@ -56,13 +56,3 @@ const readFeeds = (feed) => (services, companyId, wanted) =>
 
 export const readListFeeds = readFeeds(LISTS);
 export const readScanFeeds = readFeeds(SCANS);
-
-/** Makes every phone download afresh and send again all that it still holds. */
-export async function startNewEpoch({ pool, announcer }) {
-  const { rows } = await pool.query(
-    `update bookings set epoch = 1 + floor(random() * 2e9), version = version + 1
-     returning id, company_id`,
-  );
-  for (const row of rows) announcer.announce(row.company_id, [row.id]);
-  return { bookings: rows.length };
-}

@@ -30,8 +30,10 @@ async function lockWhere(db, name, condition, values) {
 }
 
 export async function lockBookings(db, companyId, ids) {
-  const rows = await lockWhere(db, "id", "id = any($1)", [[...new Set(ids)]]);
-  return new Map(rows.filter((row) => row.companyId === companyId).map((row) => [row.id, row]));
+  // As text, so that the planner looks the ids up instead of walking the company's bookings.
+  const condition = "id = any($1) and company_id::text = $2";
+  const rows = await lockWhere(db, "id", condition, [[...new Set(ids)], companyId]);
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 export async function lockBooking(db, companyId, id) {

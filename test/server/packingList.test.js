@@ -75,7 +75,7 @@ const AS_SAVED = {
   "day-first dates that one of them settles": withDates("14.3.2027", "03.04.27"),
   "month-first dates with a time": withDates("3/14/2027 12:00:00 AM", "4/3/2027 0:00"),
   "month names": withDates('"Sunday, March 14th, 2027"', "03-Apr-27"),
-  "other languages' dates": withDates("14. März 2027", "2027年4月3日"),
+  "other languages' dates": withDates("So 14. Mrz 2027", "2027年4月3日"),
   "compact and zoned dates": withDates("20270314", "2027-04-03T00:00:00+13:00"),
   "undecodable bytes in a column that isn't used": Buffer.from(
     csv([HEADER, ...ROWS].map((cells) => [...cells, "Köln"])),
@@ -107,6 +107,12 @@ const REFUSED = {
     workbookOf({ List: withCodes(42) }, { numberFormat: "00000" }),
     /stored as a number/,
   ],
+  "a code that became a date": [
+    workbookOf({ List: withCodes(new Date("2027-03-01")) }),
+    /turned into a date/,
+  ],
+  "a failed look-up": [csv(withCodes("#N/A")), /Row 2.*error value/],
+  "a rounded order number": [CLEAN.replace("007", "4.50092E+11"), /Row 3: the order.*rounded/],
   "a wrong check digit": [
     csv([[], ...withCodes(withWrongCheckDigit(A))]),
     /Row 3.*wrong check digit/,

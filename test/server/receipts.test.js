@@ -64,6 +64,18 @@ test("the cursor skips nothing while bookings close at once", async () => {
   await closing;
 });
 
+test("a cursor from before a restore still finds the receipts made after it", async () => {
+  const { company, booking, one } = await createCrew(server);
+  await adminJson(server, ["restored"]);
+  await one.close(booking, []);
+  const { receipts, next } = await company.ok("GET", "/platform/receipts?after=5000");
+  assert.equal(receipts.length, 1);
+  assert.deepEqual(await company.ok("GET", `/platform/receipts?after=${next}`), {
+    receipts: [],
+    next,
+  });
+});
+
 test("the CSV has a row per carton, and codes and notes stay text in a spreadsheet", async () => {
   const { company, booking, one } = await createCrew(server, [A, "0042", "MAR-1", "=1+1", "CTN7"]);
   await one.close(booking, [], { note: '@SUM(A1), "wet"' });

@@ -1,16 +1,31 @@
 import { nameProblem } from "../../names.js";
-import { isLongNumber, looksRounded, readCode, reviewedOf, textOf } from "./cells.js";
+import {
+  AS_TEXT,
+  conversionOf,
+  isLongNumber,
+  looksRounded,
+  readCode,
+  reviewedOf,
+  textOf,
+} from "./cells.js";
 import { UNDECODED, encodingAdvice } from "./csv.js";
 import { columnsOfHeader } from "./header.js";
 import { quote } from "./problems.js";
 
-const TOTAL = /^(grand |sub-?)?totals?\b/i;
+const TOTAL = /^(grand |sub-?)?totals?($|[\s:])/i;
+
+// From 12 digits, a numeric code may be an SSCC that has lost its leading zeros.
+const IDENTIFIERS = [
+  ["reference", "the reference", 15],
+  ["orderNumber", "the order", 15],
+  ["code", "code", 11],
+];
 
 function isTotalRow(cells, { orderNumber, etd }) {
   return (!orderNumber || !etd) && TOTAL.test(cells.map(textOf).find(Boolean));
 }
 
-function rowProblem(cells, row, sheet, encoding) {
+function rowProblem(cells, row, { sheet, columns, encoding }) {
   if (sheet.delimiter && cells.slice(sheet.header.cells.length).some(textOf)) {
     return `it has more cells than the header: put quotes around any cell that holds ${quote(sheet.delimiter)}`;
   }
@@ -18,9 +33,10 @@ function rowProblem(cells, row, sheet, encoding) {
   if (undecoded) return `${quote(undecoded)} ${encodingAdvice(encoding)}`;
   if (nameProblem(row.reference)) return `the reference ${nameProblem(row.reference)}`;
   if (nameProblem(row.orderNumber)) return `the order ${nameProblem(row.orderNumber)}`;
-  const rounded = [row.reference, row.orderNumber].find((text) => /^\d[.,]\d+e\+?\d+$/i.test(text));
-  if (rounded)
-    return `${quote(rounded)} has been rounded by a spreadsheet: format this column as text`;
+  for (const [field, name, digits] of IDENTIFIERS) {
+    const conversion = conversionOf(cells[columns[field]], row[field], sheet, digits);
+    if (conversion) return `${name} ${quote(row[field])} ${conversion}: ${AS_TEXT}`;
+  }
   if (!row.etd) return "the etd is empty";
   if (!row.code) return "the code is empty";
   if (reviewedOf(row.reviewed ?? "") === null)
@@ -32,7 +48,7 @@ function rowProblem(cells, row, sheet, encoding) {
 export function* cartonRows(sheet, { encoding, problems, namesSheets }) {
   const { rows, header } = sheet;
   const columns = columnsOfHeader(header);
-  const [, codeColumn] = columns.find(([field]) => field === "code");
+  const context = { sheet, encoding, columns: Object.fromEntries(columns) };
   const prefix = namesSheets ? `Sheet ${quote(sheet.name)}, row` : "Row";
 
   for (let index = header.index + 1; index < rows.length; index += 1) {
@@ -43,9 +59,9 @@ export function* cartonRows(sheet, { encoding, problems, namesSheets }) {
     if (isHeader || !Object.values(row).some(Boolean) || isTotalRow(cells, row)) continue;
 
     const place = `${prefix} ${index + 1}`;
-    const cell = cells[codeColumn];
-    const fault = rowProblem(cells, row, sheet, encoding);
-    const { code, problem } = fault ? { problem: fault } : readCode(cell, row.code, sheet);
+    const cell = cells[context.columns.code];
+    const fault = rowProblem(cells, row, context);
+    const { code, problem } = fault ? { problem: fault } : readCode(cell, row.code);
     if (problem) {
       problems.add(place, problem);
       continue;

@@ -8,7 +8,10 @@ const plain = (word) => word.normalize("NFD").replace(/\P{L}/gu, "").toLowerCase
 const MONTH_NAMES = LOCALES.flatMap((locale) => {
   const { format } = new Intl.DateTimeFormat(locale, { month: "long", timeZone: "UTC" });
   return Array.from({ length: 12 }, (_, at) => [plain(format(Date.UTC(2000, at))), at + 1]);
-});
+}).concat([
+  ["mrz", 3],
+  ["mrt", 3],
+]);
 
 function monthNamed(word) {
   const start = plain(word);
@@ -17,13 +20,16 @@ function monthNamed(word) {
 }
 
 const TIME = /(?:t|\s+(?:at\s+)?)\d{1,2}:\d{2}.*$/;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
 const FILLER = /(?<=\d)(?:st|nd|rd|th|er)\b|\b(?:of|de)\b|[年月日]/g;
 
+const isWord = (part) => /\D/.test(part);
+
 function partsOf(text) {
-  const bare = text.normalize("NFKC").toLowerCase().replace(TIME, "").replace(WEEKDAY, "");
+  const bare = text.normalize("NFKC").toLowerCase().replace(TIME, "");
   const spaced = bare.replace(FILLER, " ").replace(/^(\d{4})(\d\d)(\d\d)$/, "$1 $2 $3");
-  return spaced.match(/\d+|\p{L}+/gu) ?? [];
+  const parts = spaced.match(/\d+|\p{L}+/gu) ?? [];
+  const hasWeekday = parts.length === 4 && isWord(parts[0]);
+  return hasWeekday ? parts.slice(1) : parts;
 }
 
 /**
@@ -47,7 +53,6 @@ export function readingsOfDate(text, today) {
   const parts = text.length > 80 ? [] : partsOf(text);
   if (parts.length !== 3) return readings(null);
   const [a, b, c] = parts;
-  const isWord = (part) => /\D/.test(part);
   const middle = isWord(b) ? monthNamed(b) : b;
   if (isWord(a)) return readings(dateOf(c, monthNamed(a), b));
   if (a.length === 4) return readings(dateOf(a, middle, c));
