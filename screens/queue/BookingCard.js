@@ -61,7 +61,6 @@ function BookingCard({ booking, onOpen }) {
     <Tappable label={name.join(", ")} onPress={() => onOpen(booking.id)}>
       <Card style={styles.card}>
         <View style={[styles.line, styles.top]}>
-          {" "}
           <Text variant="heading" style={styles.reference}>
             {reference}
           </Text>
