@@ -1,6 +1,6 @@
 import DataLoader from "dataloader";
 
-const LONGEST_WAIT_MS = 1;
+const LONGEST_WAIT_MS = 2;
 
 /**
  * Turns a function of many items into a function of one. Calls made while it is busy go together in
