@@ -28,6 +28,8 @@ await phone.signIn({ ...users[0], password: PASSWORD });
 await phone.open(reference);
 await phone.tab("Expected");
 await phone.fire(codes[1], ...codes.slice(4, -3));
+await phone.banner(codes.at(-4).slice(-6));
+await phone.see("0 scans waiting");
 await phone.setOffline(true);
 await phone.fire(otherCodes[0], ...codes.slice(-3));
 await phone.tap("Back");

@@ -20,7 +20,7 @@ function freshnessOf({ checking, crewAsOf }, { connection, serverProblem }) {
     title: crewAsOf
       ? `Offline: the crew's scans are as of ${formatMoment(crewAsOf)}, ${formatDistanceToNow(crewAsOf)} ago`
       : CREW_GAP,
-    message: "You can still close. The office gets everyone's scans.",
+    message: "You can still close: no scan is lost.",
   };
 }
 
