@@ -7,6 +7,7 @@ import { clock } from "../utils/clock.js";
 import { useLatest } from "./useLatest.js";
 
 const CHECK_FOCUS_MS = 500;
+const HANDOVER_MS = Platform.OS === "web" ? 0 : 50;
 
 // There is one field for the whole app, so that no key is lost while one screen gives way to another.
 const gun = { field: null, listener: null };
@@ -26,8 +27,8 @@ function takeFocus() {
   if (!focusedField()) gun.field?.focus();
 }
 
-// After the event, by when another field has the focus if it is getting it.
-const takeFocusSoon = () => void setTimeout(takeFocus, 0);
+// A phone reports that another field has gained the focus a moment after this one has lost it.
+const takeFocusSoon = () => void setTimeout(takeFocus, HANDOVER_MS);
 
 const fieldProps = {
   ref(field) {
@@ -46,7 +47,7 @@ const fieldProps = {
 /** The props of the unseen field that a gun types into. */
 export function useGunField() {
   useEffect(() => {
-    const timer = setInterval(takeFocus, CHECK_FOCUS_MS);
+    const timer = setInterval(() => focusedField() || takeFocusSoon(), CHECK_FOCUS_MS);
     return () => {
       clearInterval(timer);
       typing.stop();

@@ -1,3 +1,4 @@
+import { createCell } from "../sync/view.js";
 import { signal } from "../utils/feedback.js";
 import { useLatest } from "./useLatest.js";
 import { useServices } from "./useServices.js";
@@ -7,6 +8,11 @@ export function usePreferences() {
   const { preferences } = useServices();
   return [useView(preferences.view), preferences.change];
 }
+
+const torch = createCell(false);
+
+/** The torch comes back on after a look at another tab, but not after a restart. */
+export const useTorch = () => [useView(torch), torch.set];
 
 /** Gives a result's vibration, and its tone unless sound is off. */
 export function useSignal() {

@@ -12,6 +12,9 @@ const OTHER_BARCODES = [
   [/^https?:/i, "Looks like a web address"],
 ];
 
+/** Which of a label's other barcodes a code looks like, if any. */
+export const resemblanceOf = (code) => OTHER_BARCODES.find(([pattern]) => pattern.test(code))?.[1];
+
 /** Two codes with the same shape look as if they came from the same shipper. */
 export const codeShape = (code) => `${code.length}:${code[0]}`;
 
@@ -60,6 +63,5 @@ export function interpretRead(read, source, dock) {
 
   if (source === "manual") return interpretTyped(code, dock);
   if (likeOwn) return carton(code);
-  const hint = OTHER_BARCODES.find(([pattern]) => pattern.test(code))?.[1];
-  return doubtful(code, "Not a carton code", hint);
+  return doubtful(code, "Not a carton code", resemblanceOf(code));
 }

@@ -27,7 +27,7 @@ export const compact = (text) => text.normalize("NFKC").replace(SEPARATORS, "");
 export const printedSscc = (text) => /^(?:\(00\)|00)?(\d{18})$/.exec(compact(text))?.[1] ?? null;
 
 /** The fields of a GS1 element string, or none if it isn't one. */
-export function gs1Fields(text) {
+function gs1Fields(text) {
   try {
     return gs1.parseBarcode(text).parsedCodeItems;
   } catch {

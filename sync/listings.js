@@ -107,7 +107,6 @@ export function createListings(parts, currentBooking, tally, canUndo) {
     );
 
   return {
-    describe,
     scanOfCarton,
     recentScans,
     expectedCodes,

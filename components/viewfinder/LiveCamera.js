@@ -2,7 +2,7 @@ import { CameraView } from "expo-camera";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useLatest } from "../../hooks/useLatest.js";
-import { usePreferences } from "../../hooks/usePreferences.js";
+import { usePreferences, useTorch } from "../../hooks/usePreferences.js";
 import { colors, space } from "../../theme/index.js";
 import { isInView, textOfBarcode } from "../../utils/barcodes.js";
 import RoundButton from "../RoundButton.js";
@@ -16,7 +16,7 @@ const RESTART_MS = 1000;
 
 export default function LiveCamera({ symbologies, onRead, onFailure }) {
   const [{ zoomStep, twoD }, setPreferences] = usePreferences();
-  const [torch, setTorch] = useState(false);
+  const [torch, setTorch] = useTorch();
   const [restarts, setRestarts] = useState(0);
   const frame = useRef(null);
   const restartTimer = useRef(null);

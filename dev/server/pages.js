@@ -37,9 +37,6 @@ const page = (title, content) =>
             border-radius: 24px;
             background: #fff;
           }
-          td {
-            padding-right: 24px;
-          }
           .labels {
             display: grid;
             grid-template-columns: repeat(auto-fill, minmax(320px, 1fr));
@@ -79,16 +76,7 @@ function companySection({ id, name }, bookings) {
   return html`<section>
     <h2>${name}</h2>
     <p>Company id <code>${id}</code>${key && html`, platform key <code>${key}</code>`}</p>
-    <table>
-      ${users.map(
-        (user) =>
-          html`<tr>
-            <td>${user.email}</td>
-            <td><code>${PASSWORD}</code></td>
-            <td>${secondFactorOf(user)}</td>
-          </tr>`,
-      )}
-    </table>
+    ${users.map((user) => html`<p><b>${user.email}</b> / <code>${PASSWORD}</code><br />${secondFactorOf(user)}</p>`)}
     <ul>
       ${bookings.map(({ reference, expectedCount }) => html`<li><a href="${labelsUrl(reference)}">Labels of ${reference}</a> (${expectedCount})</li>`)}
     </ul>

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { resemblanceOf } from "@tallybay/rules";
 import { useState } from "react";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import ButtonPair from "../../components/ButtonPair.js";
@@ -40,9 +41,9 @@ export default function ManualEntrySheet({ receiving, listings, reads, onClose }
     }
   }
 
-  // Quick text that is all of the field may be a paste. A prefix, or text before it, means a gun.
+  // Quick text may be a paste. With a prefix, after other text or as a postal code, it is a gun's.
   function takeQuickText(read, rest) {
-    if (!rest && !read.startsWith("]")) return submit(read);
+    if (!rest && !read.startsWith("]") && !resemblanceOf(read)) return submit(read);
     onClose();
     return reads.fromGun(read);
   }

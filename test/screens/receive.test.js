@@ -102,6 +102,18 @@ test("a sheet pauses the camera, and closes by Android's back button or VoiceOve
   expectCount("Scanned 0");
 });
 
+test("a postal code that a gun fires into the Type code sheet is no over", async () => {
+  await startReceiving();
+  await press("Type code");
+  const { props: field } = screen.getByLabelText("Carton code");
+  await perform(() => {
+    field.onChangeText("42031415");
+    field.onSubmitEditing({ nativeEvent: { text: "42031415" } });
+  });
+  expect(await screen.findByText("Not a carton code", {}, { timeout: 30000 })).toBeOnTheScreen();
+  expectCount("Over 0");
+});
+
 test("closing with no scans asks first", async () => {
   const { backend } = await startReceiving();
   for (const name of ["Close receive", "Confirm close"]) await press(name);
