@@ -27,7 +27,8 @@ export default function PillButton({
   const { ink, look } = KINDS[kind];
   return (
     <Tappable
-      label={label}
+      // Its words name it, unless an icon's glyph would be read out with them.
+      label={icon && label}
       aria-busy={busy}
       disabled={busy || disabled}
       style={[styles.button, look, small && styles.small, disabled && styles.disabled, style]}

@@ -133,8 +133,8 @@ export async function openDock({ user, storage, backend: session, newId, clock, 
   const ahead = [...records.ledgers.values()].filter((ledger) => ledger.waiting.size > 0);
   await Promise.all(ahead.map(({ bookingId }) => tallies.load(bookingId).catch(() => {})));
 
-  /** Uploads and downloads at once, whatever the backoff. Tells whether both succeeded. */
-  const sync = async () => (await Promise.all([uploads.now(), downloads.now()])).every(Boolean);
+  /** Uploads and downloads at once, whatever the backoff. */
+  const sync = () => Promise.all([uploads.now(), downloads.now()]);
 
   const listsTimer = clock.setTimeout(lists.loadAll, LOAD_LISTS_AFTER_MS);
   const live = session.watch({

@@ -22,19 +22,18 @@ export function createRetrier({
   function settle(failure) {
     const recovered = failures > 0 && !failure;
     [running, error, failures] = [null, failure, failure ? failures + 1 : 0];
-    if (stopped) return false;
+    if (stopped) return;
     const backoffMs = BACKOFF_MS[Math.min(failures, BACKOFF_MS.length) - 1];
     const waitMs = failure ? Math.max(backoffMs, failure.retryAfterMs ?? 0) : repeatMs;
     if (waitMs) timer = clock.setTimeout(now, waitMs);
     if (requested && !failure && !next) now();
     onChange();
     if (recovered) onRecovery();
-    return !failure;
   }
 
-  /** Runs whatever the backoff. Tells whether a run that began after this call succeeded. */
+  /** Runs whatever the backoff. Resolves when a run that began after this call has ended. */
   function now() {
-    if (stopped) return Promise.resolve(false);
+    if (stopped) return Promise.resolve();
     if (running) {
       next ??= running.then(() => {
         next = null;

@@ -1,6 +1,7 @@
 import { countsOf } from "@tallybay/rules";
 import { isUndone } from "./recordRules.js";
 
+// How strong a scan's claim is to stand for its carton.
 const [NONE, STANDS_IN, WAITING, COUNTED] = [0, 1, 2, 3];
 
 /**
@@ -14,6 +15,8 @@ export function createTally(userId, ledger) {
   const idsByCode = new Map();
   const holders = new Map();
   const overs = new Set();
+  // Codes held by a stand-in, which any news from the log may settle.
+  const provisional = new Set();
 
   /** The server's latest word on a scan, from its answer or from the crew's log. */
   function standingOf(id) {
@@ -47,7 +50,6 @@ export function createTally(userId, ledger) {
     return strongest;
   }
 
-  const provisional = new Set();
   function update({ id, code }) {
     const ids = idsByCode.get(code) ?? [];
     if (!ids.includes(id)) idsByCode.set(code, [...ids, id]);
