@@ -1,7 +1,8 @@
 const KEY_GAP_MS = 50;
-const ENTER_GAP_MS = 200;
+// Drawing the last read's result can hold keys up, so a burst that is under way gets longer.
+const STALL_MS = 250;
 const SHORTEST_READ = 4;
-const SSCC_READ = /(?:\][A-Za-z]\d)?(?:\(00\)|00)?\d{18}$/;
+const WHOLE_READ = /(?:\][A-Za-z]\d\S+|(?:\(00\)|00)?\d{18})$/;
 
 function commonStart(a, b) {
   let length = 0;
@@ -22,13 +23,14 @@ export function createBurstFinder(clock, initial = "") {
   function takeRead(fieldText, end = burst.end) {
     const { length, at } = burst;
     burst = { ...burst, length: 0 };
-    if (length < SHORTEST_READ || clock.now() - at > ENTER_GAP_MS) return { text };
+    if (length < SHORTEST_READ || clock.now() - at > STALL_MS) return { text };
     const head = text.slice(0, end);
-    // A busy moment can break a burst in two, so a whole SSCC is taken wherever the burst began.
-    const read = head.slice(-Math.max(length, SSCC_READ.exec(head)?.[0].length ?? 0));
+    // A busy moment can break a burst in two, so an SSCC or a prefixed read is taken whole.
+    const read = head.slice(-Math.max(length, WHOLE_READ.exec(head)?.[0].length ?? 0));
     if (/\s/.test(read) || !/\d/.test(read)) return { text };
     text = head.slice(0, -read.length) + text.slice(end);
     taken = { fieldText, text };
+    burst = { ...burst, at: clock.now(), underWay: true };
     return { text, read };
   }
 
@@ -40,8 +42,10 @@ export function createBurstFinder(clock, initial = "") {
     const ended = added === 1 && next[start] === "\n" && takeRead(fieldText, start);
     if (ended.read) return ended;
 
-    const sofar = clock.now() - burst.at <= KEY_GAP_MS ? burst.length : 0;
-    burst = { end: start + added, length: added > 0 ? sofar + added : 0, at: clock.now() };
+    const goesOn = clock.now() - burst.at <= (burst.underWay ? STALL_MS : KEY_GAP_MS);
+    const length = added > 0 ? (goesOn ? burst.length : 0) + added : 0;
+    const underWay = goesOn && (burst.underWay || length >= SHORTEST_READ);
+    burst = { end: start + added, length, at: clock.now(), underWay };
     text = next;
     return { text };
   }

@@ -109,7 +109,11 @@ test("cartons filmed with no signal wait through a restart, and reach the server
       900,
     ),
   });
-  await phone.page.waitForTimeout(1000);
+  // Finding a carton shows that the list has reached the phone.
+  await phone.field("Search").fill("no such booking");
+  await phone.see("No booking matches");
+  await phone.field("Search").fill(A);
+  await phone.see("BK-1");
   await phone.setOffline(true);
   await phone.open("BK-1");
   await phone.see("4 scans waiting");

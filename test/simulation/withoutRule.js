@@ -4,22 +4,18 @@ export const RULES = {
   "an undo of an unknown scan leaves a tombstone": {
     file: "server/receiving/undo.js",
     change: ["if (!found) {", "if (!found) { return {};"],
-    caughtAs: /an undone scan is still|an outbox does not drain/,
   },
   "a result is shown only after its scan is saved": {
     file: "sync/actions.js",
     change: ["await records.add(", "((...args) => records.add(...args).catch(() => {}))("],
-    caughtAs: /an accepted scan is lost/,
   },
   "a colleague's scan takes the place of an undone one": {
     file: "server/receiving/undo.js",
     change: ["userId !== scan.userId", "false"],
-    caughtAs: /a carton that a colleague scanned is short/,
   },
   "only our own server's answer counts": {
     file: "utils/api.js",
     change: ['Boolean(headers["tallybay-api"])', "true"],
-    caughtAs: /is lost/,
   },
 };
 

@@ -80,3 +80,16 @@ test("a gun's read is found wherever the caret is", async () => {
   await type("Two wet", 120);
   assert.deepEqual(await type("CTN-0042\n", 4, 3), { text: "Two wet", read: "CTN-0042" });
 });
+
+test("keys that a busy phone holds up in mid-read stay part of the read", async () => {
+  const clock = createFakeClock();
+  const finder = createBurstFinder(clock, "Wet");
+  const reads = [];
+  let outcome = { text: "Wet" };
+  for (const key of "CTN-0~042\nC~TN-0043\n") {
+    await clock.advance(key === "~" ? 200 : 4);
+    if (key !== "~") outcome = finder.change(outcome.text + key);
+    if (key === "\n") reads.push(outcome.read);
+  }
+  assert.deepEqual([outcome.text, reads], ["Wet", ["CTN-0042", "CTN-0043"]]);
+});
