@@ -16,17 +16,19 @@ function commonStart(a, b) {
  */
 export function createBurstFinder(clock, initial = "") {
   let text = initial;
-  let burst = { end: 0, length: 0, at: -Infinity };
+  // `length` counts the quick keys, and `unpaused` all the keys since the last real pause.
+  let burst = { end: 0, length: 0, unpaused: 0, at: -Infinity };
   // A phone ignores new text for a field while keys are arriving, so a taken read may still be there.
   let taken = null;
 
   function takeRead(fieldText, end = burst.end) {
-    const { length, at } = burst;
-    burst = { ...burst, length: 0 };
+    const { length, unpaused, at } = burst;
+    burst = { ...burst, length: 0, unpaused: 0 };
     if (length < SHORTEST_READ || clock.now() - at > STALL_MS) return { text };
     const head = text.slice(0, end);
+    const typed = unpaused - length < SHORTEST_READ ? unpaused : length;
     // A busy moment can break a burst in two, so an SSCC or a prefixed read is taken whole.
-    const read = head.slice(-Math.max(length, WHOLE_READ.exec(head)?.[0].length ?? 0));
+    const read = head.slice(-Math.max(typed, WHOLE_READ.exec(head)?.[0].length ?? 0));
     if (/\s/.test(read) || !/\d/.test(read)) return { text };
     text = head.slice(0, -read.length) + text.slice(end);
     taken = { fieldText, text };
@@ -45,13 +47,14 @@ export function createBurstFinder(clock, initial = "") {
     const goesOn = clock.now() - burst.at <= (burst.underWay ? STALL_MS : KEY_GAP_MS);
     const length = added > 0 ? (goesOn ? burst.length : 0) + added : 0;
     const underWay = goesOn && (burst.underWay || length >= SHORTEST_READ);
-    burst = { end: start + added, length, at: clock.now(), underWay };
+    const unpaused = length && (clock.now() - burst.at <= STALL_MS ? burst.unpaused : 0) + added;
+    burst = { end: start + added, length, unpaused, at: clock.now(), underWay };
     text = next;
     return { text };
   }
 
   function replace(next) {
-    [text, taken, burst.length] = [next, null, 0];
+    [text, taken, burst.length, burst.unpaused] = [next, null, 0, 0];
     return { text };
   }
 

@@ -86,7 +86,7 @@ test("keys that a busy phone holds up in mid-read stay part of the read", async 
   const finder = createBurstFinder(clock, "Wet");
   const reads = [];
   let outcome = { text: "Wet" };
-  for (const key of "CTN-0~042\nC~TN-0043\n") {
+  for (const key of "C~TN-0~042\nC~TN-0043\n") {
     await clock.advance(key === "~" ? 200 : 4);
     if (key !== "~") outcome = finder.change(outcome.text + key);
     if (key === "\n") reads.push(outcome.read);
