@@ -26,7 +26,7 @@ for (const rule of Object.keys(RULES)) {
     const prelude = `(await import("node:module")).register(${urlOf("withoutRule.js")}, { data: ${JSON.stringify(rule)} })`;
     const failure = await simulate(prelude, {
       SIMULATION_SEED: "1",
-      SIMULATION_SCHEDULES: "500",
+      SIMULATION_SCHEDULES: "3000",
     }).catch((error) => error);
     // Which check fails first depends on which schedule finishes first, but it must be a check.
     assert.match(failure.stderr, /\[cause\]: AssertionError/);
