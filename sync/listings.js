@@ -38,8 +38,9 @@ export function createListings(parts, currentBooking, tally, canUndo) {
     };
   }
 
+  /** The scan that a carton is counted by. It counts, so any refusal it met is left to the other lists. */
   const scanOfCarton = (code) =>
-    tally.holders.has(code) ? describe(tally.holders.get(code)) : null;
+    tally.holders.has(code) ? { ...describe(tally.holders.get(code)), refusal: null } : null;
 
   function recentScans() {
     const recent = [];

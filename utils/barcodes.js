@@ -1,3 +1,5 @@
+import { hasSsccLength } from "@tallybay/rules";
+
 /** Android gives the exact read as `raw`, and the text "null" where it has nothing. */
 export const textOfBarcode = ({ raw, data }) => [raw, data].find((text) => text && text !== "null");
 
@@ -13,7 +15,7 @@ const LINEAR_SYMBOLOGIES = ["code128", "code39", "itf14"];
 
 /** Android reports one barcode a frame, so a symbology is on only if a listed code could be in it. */
 export function symbologiesFor(codes) {
-  const plain = codes.filter((code) => !/^\d{18}$/.test(code));
+  const plain = codes.filter((code) => !hasSsccLength(code));
   const fits = { code39: /^[\dA-Z .$/+%-]+$/, itf14: /^(\d\d){3,}$/ };
   return LINEAR_SYMBOLOGIES.filter(
     (name) => !fits[name] || plain.some((code) => fits[name].test(code)),

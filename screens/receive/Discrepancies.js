@@ -28,7 +28,7 @@ export default function Discrepancies({ listings, children }) {
       key: "over",
       title: `Over cartons (${overs.length})`,
       data: overs,
-      rowOf: (code) => <ScanRow {...listings.scanOfCarton(code)} refusal={null} pending={false} />,
+      rowOf: (code) => <ScanRow {...listings.scanOfCarton(code)} pending={false} />,
     },
   ];
 

@@ -35,11 +35,7 @@ export default function ExpectedTab({ navigation, route }) {
 
   function renderCode(code) {
     const scan = listings.scanOfCarton(code);
-    return scan ? (
-      <ScanRow {...scan} refusal={null} onUndo={reads.undo} />
-    ) : (
-      <ShortRow tagged code={code} />
-    );
+    return scan ? <ScanRow {...scan} onUndo={reads.undo} /> : <ShortRow tagged code={code} />;
   }
 
   return (

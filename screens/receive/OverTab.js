@@ -15,7 +15,7 @@ export default function OverTab() {
         renderCode={(code) => (
           <ScanRow
             {...listings.scanOfCarton(code)}
-            refusal={null}
+
             homeRef={listings.homeOf(code)?.reference}
             onUndo={reads.undo}
             onMove={reads.move}
